@@ -1,0 +1,30 @@
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
+};
+
+/** Tests that need no emulator: `*.test.ts` runs in Node, `*.test.tsx` under React Native's preset. */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    },
+    {
+      ...sharedOptions,
+      displayName: 'native',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|lucide-react-native|@shopify))',
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+    },
+  ],
+};

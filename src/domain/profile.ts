@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const profileSchema = z.object({
+  /** The account id, or `GUEST_PROFILE_ID`. */
+  id: z.string().min(1),
+  nickname: z.string().nullable(),
+  isAnonymous: z.boolean(),
+  anonLabel: z.string(),
+  createdAt: z.iso.datetime(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** Maps `randomFraction` in [0, 1) to a label from "Athlete-1000" to "Athlete-9999". */
+export function createAnonLabel(randomFraction: number): string {
+  return `Athlete-${1000 + Math.floor(randomFraction * 9000)}`;
+}
