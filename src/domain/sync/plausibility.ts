@@ -1,0 +1,21 @@
+import { CHALLENGE_DURATION_MS, MIN_REP_DURATION_MS, type Session } from '../session';
+
+const MAX_CHALLENGE_REPS = 90;
+const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+
+type SessionResult = Pick<Session, 'mode' | 'reps' | 'durationMs'>;
+type SessionTiming = Pick<Session, 'mode' | 'durationMs' | 'startedAt' | 'endedAt'>;
+
+/** Checked on the phone at save, and again on the server. Exactly 90 reps and 400 ms a rep pass. */
+export function isPlausibleSession({ mode, reps, durationMs }: SessionResult): boolean {
+  if (mode === 'challenge' && reps > MAX_CHALLENGE_REPS) return false;
+  return durationMs >= reps * MIN_REP_DURATION_MS;
+}
+
+/** Checked on the server: the session's times agree with each other and with `serverTimeMs`. */
+export function hasConsistentTiming(session: SessionTiming, serverTimeMs: number): boolean {
+  if (session.mode === 'challenge' && session.durationMs !== CHALLENGE_DURATION_MS) return false;
+  const endedAtMs = Date.parse(session.endedAt);
+  const elapsedMs = endedAtMs - Date.parse(session.startedAt);
+  return session.durationMs <= elapsedMs && endedAtMs <= serverTimeMs + MAX_CLOCK_SKEW_MS;
+}
