@@ -1,0 +1,158 @@
+import type { BodySide, PoseFrame } from '../pose';
+import { MIN_REP_DURATION_MS, type PushUpVariant, type RefusalReason } from '../session';
+import {
+  type Attempt,
+  extendAttempt,
+  findFormFault,
+  getBodyLineDeviation,
+  isPushUpMovement,
+  startAttempt,
+} from './attempt';
+import { type ElbowMotion, stepElbowMotion } from './elbowMotion';
+import { roundMeasurement } from './geometry';
+import { measurePosture, type Posture } from './posture';
+import {
+  DOWN_ELBOW_ANGLE,
+  ELBOW_SMOOTHING_FRAME_COUNT,
+  TRACKING_TIMEOUT_MS,
+  UP_ELBOW_ANGLE,
+} from './thresholds';
+
+/** A dip that stays above this angle is a shift of weight, not an attempt that was too shallow. */
+const MAX_ATTEMPT_ELBOW_ANGLE = 135;
+
+const MOTION_AT_TOP: ElbowMotion = { direction: 'bending', extremeAngle: UP_ELBOW_ANGLE };
+
+export type CounterPosition = 'idle' | 'up' | 'down';
+
+/** Times are on the clock of `PoseFrame.timestampMs`. */
+export type CounterEvent =
+  | {
+      type: 'rep';
+      side: BodySide;
+      tStartMs: number;
+      tDownMs: number;
+      tUpMs: number;
+      minElbowAngle: number;
+      bodyLineDeviation: number;
+    }
+  | { type: 'refused'; tMs: number; reason: RefusalReason };
+
+export interface CounterState {
+  variant: PushUpVariant;
+  position: CounterPosition;
+  /** The side of the latest usable frame. Null once the athlete is lost. */
+  side: BodySide | null;
+  /** The smoothed angle at the latest usable frame. Null once the athlete is lost. */
+  elbowAngle: number | null;
+  /** Timestamp of the latest usable frame. */
+  lastSeenMs: number;
+  /** The smoothing window, oldest first. */
+  recentPostures: readonly Posture[];
+  motion: ElbowMotion;
+  /** Null while `position` is `idle`. */
+  attempt: Attempt | null;
+}
+
+interface CounterStep {
+  state: CounterState;
+  event: CounterEvent | null;
+}
+
+export function createCounterState(variant: PushUpVariant): CounterState {
+  return {
+    variant,
+    position: 'idle',
+    side: null,
+    elbowAngle: null,
+    lastSeenMs: -Infinity,
+    recentPostures: [],
+    motion: MOTION_AT_TOP,
+    attempt: null,
+  };
+}
+
+/** Advances the counter by one frame. A frame whose timestamp does not advance is ignored. */
+export function stepCounter(state: CounterState, frame: PoseFrame): CounterStep {
+  const { timestampMs } = frame;
+  if (!Number.isFinite(timestampMs) || timestampMs <= state.lastSeenMs)
+    return { state, event: null };
+
+  const unseenMs = roundMeasurement(timestampMs - state.lastSeenMs);
+  if (state.side !== null && unseenMs > TRACKING_TIMEOUT_MS) {
+    const openRep = state.position === 'down' ? state.attempt : null;
+    return {
+      state: stepCounter(
+        { ...createCounterState(state.variant), lastSeenMs: state.lastSeenMs },
+        frame,
+      ).state,
+      event: openRep && refuseAttempt(openRep, 'out-of-view', timestampMs),
+    };
+  }
+
+  const posture = measurePosture(frame, state.variant);
+  return posture === null ? { state, event: null } : stepPosture(state, posture, timestampMs);
+}
+
+function stepPosture(state: CounterState, posture: Posture, timestampMs: number): CounterStep {
+  const recentPostures = [...state.recentPostures, posture].slice(-ELBOW_SMOOTHING_FRAME_COUNT);
+  const angleSum = recentPostures.reduce((sum, recent) => sum + recent.elbowAngle, 0);
+  const elbowAngle = roundMeasurement(angleSum / recentPostures.length);
+  const tracked = {
+    ...state,
+    side: posture.side,
+    elbowAngle,
+    lastSeenMs: timestampMs,
+    recentPostures,
+  };
+
+  if (!recentPostures.some((recent) => recent.isLevel)) {
+    return { state: { ...tracked, position: 'idle', attempt: null }, event: null };
+  }
+
+  const attempt = state.attempt && extendAttempt(state.attempt, posture, elbowAngle);
+  if (elbowAngle >= UP_ELBOW_ANGLE) {
+    const nextAttempt = startAttempt(posture, elbowAngle, timestampMs);
+    return {
+      state: { ...tracked, position: 'up', motion: MOTION_AT_TOP, attempt: nextAttempt },
+      event: attempt && judgeAttempt(attempt, timestampMs),
+    };
+  }
+  if (attempt === null) return { state: tracked, event: null };
+
+  const tDownMs = attempt.tDownMs ?? (elbowAngle <= DOWN_ELBOW_ANGLE ? timestampMs : null);
+  const position = tDownMs === null ? 'up' : 'down';
+  const motion = stepElbowMotion(state.motion, elbowAngle);
+  const hasReversedBelowTop =
+    state.motion.direction === 'extending' && motion.direction === 'bending';
+  const reason = state.position === 'down' ? 'arms-not-straightened' : 'too-shallow';
+  return {
+    state: { ...tracked, position, motion, attempt: { ...attempt, tDownMs } },
+    event: hasReversedBelowTop ? refuseAttempt(attempt, reason, timestampMs) : null,
+  };
+}
+
+function refuseAttempt(attempt: Attempt, reason: RefusalReason, tMs: number): CounterEvent | null {
+  return isPushUpMovement(attempt) ? { type: 'refused', tMs, reason } : null;
+}
+
+/** Judges an attempt that has returned to Up. */
+function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
+  const { tStartMs, tDownMs, minElbowAngle } = attempt;
+  if (minElbowAngle > MAX_ATTEMPT_ELBOW_ANGLE || !isPushUpMovement(attempt)) return null;
+
+  const formFault = findFormFault(attempt);
+  if (formFault !== null) return { type: 'refused', tMs: tUpMs, reason: formFault };
+  if (tDownMs === null) return { type: 'refused', tMs: tUpMs, reason: 'too-shallow' };
+  if (roundMeasurement(tUpMs - tStartMs) < MIN_REP_DURATION_MS)
+    return { type: 'refused', tMs: tUpMs, reason: 'too-fast' };
+  return {
+    type: 'rep',
+    side: attempt.lastPosture.side,
+    tStartMs,
+    tDownMs,
+    tUpMs,
+    minElbowAngle,
+    bodyLineDeviation: getBodyLineDeviation(attempt),
+  };
+}

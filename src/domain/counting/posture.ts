@@ -1,0 +1,86 @@
+import type { BodySide, Joint, PoseFrame, SideJoints } from '../pose';
+import type { PushUpVariant } from '../session';
+import { getDistance, getIncline, getInteriorAngle, getTurnAngle, type Point } from './geometry';
+import { MAX_BODY_INCLINE, MIN_JOINT_CONFIDENCE, MIN_SIDE_CONFIDENCE } from './thresholds';
+
+/** Measurements of one frame. Angles are in degrees; positions and lengths in frame widths. */
+export interface Posture {
+  side: BodySide;
+  elbowAngle: number;
+  /** Positive when the hips sag and negative when they pike. Null when the leg is not visible. */
+  hipSag: number | null;
+  /** Positive toward the floor. Null when the leg is not visible or the variant is `knee`. */
+  kneeBend: number | null;
+  /** Whether the body is nearer level than upright. */
+  isLevel: boolean;
+  shoulder: Point;
+  wrist: Point;
+  armLength: number;
+}
+
+export function getSideConfidence({ shoulder, elbow, wrist, hip }: SideJoints): number {
+  return (shoulder.confidence + elbow.confidence + wrist.confidence + hip.confidence) / 4;
+}
+
+export function isJointVisible(joint: Joint): boolean {
+  return joint.confidence >= MIN_JOINT_CONFIDENCE && Number.isFinite(joint.x + joint.y);
+}
+
+/** Expresses both coordinates in frame widths, so that angles do not depend on the frame's shape. */
+export function toSquareUnits(joint: Joint, aspectRatio: number): Point {
+  return { x: joint.x, y: joint.y / aspectRatio };
+}
+
+function chooseSide(frame: PoseFrame): BodySide | null {
+  const leftConfidence = getSideConfidence(frame.left) || 0;
+  const rightConfidence = getSideConfidence(frame.right) || 0;
+  if (Math.max(leftConfidence, rightConfidence) < MIN_SIDE_CONFIDENCE) return null;
+  return leftConfidence >= rightConfidence ? 'left' : 'right';
+}
+
+/** Returns null when neither side of `frame` is usable. */
+export function measurePosture(frame: PoseFrame, variant: PushUpVariant): Posture | null {
+  const side = chooseSide(frame);
+  if (side === null) return null;
+
+  const joints = frame[side];
+  const shoulder = toSquareUnits(joints.shoulder, frame.aspectRatio);
+  const elbow = toSquareUnits(joints.elbow, frame.aspectRatio);
+  const wrist = toSquareUnits(joints.wrist, frame.aspectRatio);
+  const hip = toSquareUnits(joints.hip, frame.aspectRatio);
+  const knee = isJointVisible(joints.knee) ? toSquareUnits(joints.knee, frame.aspectRatio) : null;
+  const ankle = isJointVisible(joints.ankle)
+    ? toSquareUnits(joints.ankle, frame.aspectRatio)
+    : null;
+
+  const upperArmLength = getDistance(shoulder, elbow);
+  const forearmLength = getDistance(elbow, wrist);
+  if (![upperArmLength, forearmLength, getDistance(shoulder, hip)].every(isValidLength))
+    return null;
+
+  // A joint that drops toward the floor turns the head-to-foot path clockwise if the head is at right.
+  const floorwardSign = shoulder.x > hip.x ? 1 : -1;
+  const pivot = variant === 'knee' ? knee : ankle;
+  return {
+    side,
+    elbowAngle: getInteriorAngle(shoulder, elbow, wrist),
+    hipSag: pivot && floorwardSign * getTurnAngle(shoulder, hip, pivot),
+    kneeBend:
+      variant === 'standard' && knee && ankle
+        ? floorwardSign * getTurnAngle(hip, knee, ankle)
+        : null,
+    isLevel: getIncline(shoulder, ankle ?? knee ?? hip) <= MAX_BODY_INCLINE,
+    shoulder,
+    wrist,
+    armLength: upperArmLength + forearmLength,
+  };
+}
+
+function isValidLength(length: number): boolean {
+  return length > 0 && length < Infinity;
+}
+
+/** Whether the arm points more down than sideways, as it does when it bears the body's weight. */
+export function isArmSupporting({ shoulder, wrist }: Pick<Posture, 'shoulder' | 'wrist'>): boolean {
+  return wrist.y - shoulder.y > Math.abs(wrist.x - shoulder.x);
+}
