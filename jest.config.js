@@ -12,7 +12,8 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.ts'],
-      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: ['/node_modules/(?!@litertjs)'],
+      transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     },
     {
       ...sharedOptions,

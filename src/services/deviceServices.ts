@@ -24,8 +24,8 @@ export type Tone = 'tick' | 'start' | 'rep' | 'warning' | 'finish';
 
 /** Sound is heard with the silent switch on, and mixes with other apps' music. Nothing throws. */
 export interface FeedbackOutput {
-  /** Replaces any speech in progress. Resolves when `text` ends, is replaced or fails. */
-  speak(text: string): Promise<void>;
+  /** Replaces any speech in progress. */
+  speak(text: string): void;
   stopSpeaking(): void;
   playTone(tone: Tone): void;
   vibrate(pattern: 'tap' | 'rep' | 'success'): void;

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface PageHeaderProps {
+  title: string;
+  /** A muted line above the title. */
+  caption?: string;
+  hasBackButton?: boolean;
+  /** Content at the end of the header, such as a chip. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, caption, hasBackButton = false, children }: PageHeaderProps) {
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigateBack} />
+      )}
+      <View style={styles.text}>
+        {caption !== undefined && <AppText color="textMuted">{caption}</AppText>}
+        <AppText role="heading" variant={hasBackButton ? 'heading' : 'title'}>
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Goes back, or to Home when a link opened this screen directly. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: spacing.xxs,
+  },
+  text: { flex: 1 },
+});
