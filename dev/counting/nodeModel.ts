@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
-
 import { MODEL_INPUT_SIZE } from '@/vision/cropRegion';
+import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 
 export const MODEL_PATH = path.join(__dirname, '../../assets/models/movenet-lightning.tflite');
 

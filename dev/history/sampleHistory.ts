@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import { toLocalDate } from '@/domain/history/dates';
 import {
   CHALLENGE_DURATION_MS,
@@ -8,6 +6,7 @@ import {
   type RepEvent,
   type SessionRecord,
 } from '@/domain/session';
+import moment from 'moment';
 
 const TRAINING_HOURS_LATEST_FIRST = [20, 18, 12, 7];
 const SESSION_PROBABILITY = 0.55;
