@@ -94,7 +94,8 @@ export function createHistoryStore({
     const addedCount = sessions.length - previousSessions.length;
     const newest = sessions.at(-1);
     if (addedCount === 0 && changes.every(isSyncStateChange)) {
-      store.setState({ sessions });
+      index.personalBest &&= sessionRepository.getSession(index.personalBest.id) ?? null;
+      store.setState({ sessions, personalBest: index.personalBest });
     } else if (addedCount === 1 && newest && changes.every(({ current }) => current === newest)) {
       appendSession(index, newest);
       publishSummary();
