@@ -15,3 +15,8 @@ export type Profile = z.infer<typeof profileSchema>;
 export function createAnonLabel(randomFraction: number): string {
   return `Athlete-${1000 + Math.floor(randomFraction * 9000)}`;
 }
+
+/** The name that other athletes see on a leaderboard. */
+export function getDisplayName(profile: Omit<Profile, 'id' | 'createdAt'>): string {
+  return profile.isAnonymous ? profile.anonLabel : (profile.nickname ?? profile.anonLabel);
+}

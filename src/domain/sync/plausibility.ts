@@ -1,5 +1,7 @@
 import { CHALLENGE_DURATION_MS, MIN_REP_DURATION_MS, type Session } from '../session';
 
+/** The server rejects a session that would take an athlete's UTC day past this total. */
+export const MAX_DAILY_REPS = 5000;
 const MAX_CHALLENGE_REPS = 90;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 
@@ -15,7 +17,8 @@ export function isPlausibleSession({ mode, reps, durationMs }: SessionResult): b
 /** Checked on the server: the session's times agree with each other and with `serverTimeMs`. */
 export function hasConsistentTiming(session: SessionTiming, serverTimeMs: number): boolean {
   if (session.mode === 'challenge' && session.durationMs !== CHALLENGE_DURATION_MS) return false;
+  const startedAtMs = Date.parse(session.startedAt);
   const endedAtMs = Date.parse(session.endedAt);
-  const elapsedMs = endedAtMs - Date.parse(session.startedAt);
-  return session.durationMs <= elapsedMs && endedAtMs <= serverTimeMs + MAX_CLOCK_SKEW_MS;
+  if (startedAtMs < 0 || endedAtMs > serverTimeMs + MAX_CLOCK_SKEW_MS) return false;
+  return session.durationMs <= endedAtMs - startedAtMs;
 }
