@@ -1,0 +1,24 @@
+import { getDisplayName } from '@/domain/profile';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+
+
+import { firestore } from '../admin';
+import { profiles, queryAthleteEntries } from '../collections';
+import { MAX_INSTANCES } from '../settings';
+
+/** Events can repeat or arrive out of order, so the name is read from the profile, not the event. */
+export const renameEntries = onDocumentUpdated(
+  { document: 'profiles/{uid}', retry: true, maxInstances: MAX_INSTANCES },
+  ({ params: { uid } }) =>
+    firestore.runTransaction(async (transaction) => {
+      const profile = (await transaction.get(profiles.doc(uid))).data();
+      if (!profile || profile.isDeleting) return;
+
+      const displayName = getDisplayName(profile);
+      const entries = await transaction.get(queryAthleteEntries(uid));
+      for (const entry of entries.docs) {
+        if (entry.data().displayName !== displayName)
+          transaction.update(entry.ref, { displayName });
+      }
+    }),
+);

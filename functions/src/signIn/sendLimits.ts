@@ -1,0 +1,58 @@
+import {
+  ADDRESS_SEND_LIMITS,
+  CALLER_SEND_LIMITS,
+  CODE_LIFETIME_MS,
+  getSendDelayMs,
+  SEND_HISTORY_MS,
+} from '@/domain/account/signInCode';
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+
+import { firestore } from '../admin';
+import { createApiError } from '../callable';
+import { sendHistories } from '../collections';
+import { hashAddress, hashCaller } from './hashes';
+
+interface Send {
+  email: string;
+  callerNetwork: string;
+  timeMs: number;
+}
+
+async function readSendHistory(transaction: Transaction, historyId: string, nowMs: number) {
+  const ref = sendHistories.doc(historyId);
+  const storedTimesMs = (await transaction.get(ref)).data()?.sendTimesMs ?? [];
+  return { ref, sendTimesMs: storedTimesMs.filter((timeMs) => timeMs > nowMs - SEND_HISTORY_MS) };
+}
+
+/** Counts the send against its address and its caller. Throws if either is at a limit. */
+export function reserveSend({ email, callerNetwork, timeMs }: Send): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const address = await readSendHistory(transaction, hashAddress(email), timeMs);
+    const caller = await readSendHistory(transaction, hashCaller(callerNetwork), timeMs);
+
+    const retryAfterMs = Math.max(
+      getSendDelayMs(address.sendTimesMs, ADDRESS_SEND_LIMITS, timeMs),
+      getSendDelayMs(caller.sendTimesMs, CALLER_SEND_LIMITS, timeMs),
+    );
+    if (retryAfterMs > 0) {
+      const hasRecentCode = (address.sendTimesMs.at(-1) ?? 0) > timeMs - CODE_LIFETIME_MS;
+      throw createApiError(
+        { reason: hasRecentCode ? 'code-recently-sent' : 'too-many-codes', retryAfterMs },
+        `Send limit reached; retry after ${retryAfterMs} ms`,
+      );
+    }
+
+    const expiresAt = Timestamp.fromMillis(timeMs + SEND_HISTORY_MS);
+    for (const { ref, sendTimesMs } of [address, caller]) {
+      transaction.set(ref, { sendTimesMs: [...sendTimesMs, timeMs], expiresAt });
+    }
+  });
+}
+
+/** Refunds a failed send to its address, so that an SMTP outage locks no athlete out. */
+export async function releaseSend({ email, timeMs }: Send): Promise<void> {
+  await sendHistories
+    .doc(hashAddress(email))
+    .update({ sendTimesMs: FieldValue.arrayRemove(timeMs) });
+}
