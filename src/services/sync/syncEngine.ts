@@ -1,0 +1,110 @@
+import { getRetryDelayMs } from '@/domain/sync/backoff';
+
+import type { SystemEvents } from '../deviceServices';
+import { createSyncQueue, type SyncQueueOptions, type SyncTask } from './syncQueue';
+import type { SessionChange } from '../sessions/sessionRepository';
+
+interface SyncEngineOptions extends SyncQueueOptions {
+  systemEvents: SystemEvents;
+  /** Called when the queue is empty or a task has failed. `error` is `null` in the first case. */
+  onRunEnd(result: { completedTaskCount: number; error: unknown }): void;
+}
+
+export interface SyncEngine {
+  /** The result of a request in flight is discarded. Its task stays queued. */
+  stop(): void;
+}
+
+function isSaveOrDelete({ current }: SessionChange): boolean {
+  return !current || current.syncState === 'pending';
+}
+
+/** Runs one task at a time: at start, on save, delete, foreground and reconnect, and with backoff. */
+export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
+  const { sessionRepository, systemEvents, onRunEnd } = options;
+  const queue = createSyncQueue(options);
+  /** In order of last failure. Failed tasks run last, so one that always fails blocks no other. */
+  const failedTaskIds = new Set<string>();
+  let consecutiveFailureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isInBackground = false;
+  let isRunning = false;
+  let isStopped = false;
+
+  function selectNextTask(): SyncTask | undefined {
+    const tasks = queue.listTasks();
+    const untriedTask = tasks.find((task) => !failedTaskIds.has(task.id));
+    if (untriedTask) return untriedTask;
+    const tasksById = new Map(tasks.map((task) => [task.id, task]));
+    return [...failedTaskIds].map((taskId) => tasksById.get(taskId)).find(Boolean);
+  }
+
+  async function runTask(task: SyncTask): Promise<void> {
+    failedTaskIds.delete(task.id);
+    try {
+      const recordResult = await task.send();
+      if (!isStopped) recordResult();
+      consecutiveFailureCount = 0;
+    } catch (error) {
+      failedTaskIds.add(task.id);
+      consecutiveFailureCount += 1;
+      throw error;
+    }
+  }
+
+  async function runQueue(): Promise<void> {
+    if (isRunning) return;
+    isRunning = true;
+    clearTimeout(retryTimer);
+    let completedTaskCount = 0;
+    let error: unknown = null;
+    try {
+      for (let task = selectNextTask(); task && !isStopped; task = selectNextTask()) {
+        await runTask(task);
+        completedTaskCount += 1;
+      }
+    } catch (taskError) {
+      error = taskError;
+    }
+    isRunning = false;
+    if (isStopped) return;
+    if (error && !isInBackground) {
+      retryTimer = setTimeout(runQueue, getRetryDelayMs(consecutiveFailureCount));
+    }
+    onRunEnd({ completedTaskCount, error });
+  }
+
+  function pushChanges(): void {
+    consecutiveFailureCount = 0;
+    void runQueue();
+  }
+
+  function pushAndPullChanges(): void {
+    queue.requestPull();
+    pushChanges();
+  }
+
+  const subscriptions = [
+    sessionRepository.subscribe((changes) => {
+      if (changes.some(isSaveOrDelete)) pushChanges();
+    }),
+    systemEvents.onReconnect(pushAndPullChanges),
+    systemEvents.onForeground(() => {
+      isInBackground = false;
+      pushAndPullChanges();
+    }),
+    systemEvents.onBackground(() => {
+      isInBackground = true;
+      clearTimeout(retryTimer);
+    }),
+  ];
+  pushAndPullChanges();
+
+  return {
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

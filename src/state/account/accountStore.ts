@@ -1,0 +1,182 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Profile } from '@/domain/profile';
+import { GUEST_PROFILE_ID } from '@/domain/session';
+import { getErrorReason, type AccountBackend, type Backend } from '@/services/backend/backend';
+import type { DeviceServices } from '@/services/deviceServices';
+import type { SessionRepository } from '@/services/sessions/sessionRepository';
+import { releaseSessions, transferSessions } from '@/services/sync/sessionOwnership';
+import { createSyncCursor } from '@/services/sync/syncCursor';
+import { startSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
+
+import type { LeaderboardQueries } from '../leaderboard/leaderboardQueries';
+import type { ProfileStore } from '../profileStore';
+
+/**
+ * `expired`: the server revoked this phone's sign-in. `deleted`: the account was deleted elsewhere.
+ * In both, the account's history stays visible and new sessions wait as pending.
+ */
+type AccountStatus = 'guest' | 'signed-in' | 'expired' | 'deleted';
+
+/** Actions reject with a `BackendError`, or with the error of a failed storage write. */
+export interface AccountState {
+  status: AccountStatus;
+  /** True from a failed sync attempt until the queue is next emptied. */
+  hasSyncFailed: boolean;
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  /** Hides the account's sessions and queue without erasing them. */
+  signOut(): Promise<void>;
+  claimNickname(nickname: string): Promise<void>;
+  setAnonymous(isAnonymous: boolean): Promise<void>;
+  deleteAccount(options: { keepsLocalData: boolean }): Promise<void>;
+  /** Stops syncing and releases the store's timers and subscriptions. */
+  dispose(): void;
+}
+
+export interface AccountDependencies {
+  services: Pick<DeviceServices, 'storage' | 'clock' | 'systemEvents'> & { backend: Backend };
+  sessionRepository: SessionRepository;
+  profileStore: ProfileStore;
+}
+
+export function createAccountStore(
+  { services, sessionRepository, profileStore }: AccountDependencies,
+  leaderboardQueries: LeaderboardQueries,
+) {
+  const { backend, storage, systemEvents } = services;
+  const { setAccount, clearAccount, setGuestAnonymous } = profileStore.getState();
+  const getProfile = () => profileStore.getState().profile;
+  let syncEngine: SyncEngine | undefined;
+
+  function updateStatusFromError(error: unknown): void {
+    const reason = getErrorReason(error);
+    if (store.getState().status !== 'signed-in') return;
+    if (reason !== 'signed-out' && reason !== 'account-deleted') return;
+    syncEngine?.stop();
+    store.setState({ status: reason === 'signed-out' ? 'expired' : 'deleted' });
+  }
+
+  /** The outcome of `request` is ignored if another profile has become active meanwhile. */
+  async function updateProfile(request: (account: AccountBackend) => Promise<Partial<Profile>>) {
+    const accountId = getProfile().id;
+    try {
+      const changes = await request(backend.getAccountBackend(accountId));
+      const { profile, email } = profileStore.getState();
+      if (email && profile.id === accountId)
+        setAccount({ email, profile: { ...profile, ...changes } });
+    } catch (error) {
+      if (getProfile().id === accountId) updateStatusFromError(error);
+      throw error;
+    }
+  }
+
+  /** Picks up a nickname or an anonymous setting that was changed on another phone. */
+  function refreshProfile(): void {
+    if (store.getState().status !== 'signed-in') return;
+    const profileBeforeRequest = getProfile();
+    updateProfile(async (account) => {
+      const serverProfile = await account.fetchProfile();
+      // An edit that completed during the request is newer than the response.
+      return getProfile() === profileBeforeRequest ? serverProfile : {};
+    }).catch(() => {
+      // The stored profile stays in use until the next foreground or reconnect.
+    });
+  }
+
+  function startSync(): void {
+    const accountId = getProfile().id;
+    syncEngine?.stop();
+    store.setState({ status: 'signed-in', hasSyncFailed: false });
+    syncEngine = startSyncEngine({
+      accountId,
+      backend: backend.getAccountBackend(accountId),
+      sessionRepository,
+      storage,
+      systemEvents,
+      onRunEnd({ completedTaskCount, error }) {
+        store.setState({ hasSyncFailed: error !== null });
+        updateStatusFromError(error);
+        if (completedTaskCount > 0) void leaderboardQueries.invalidateBoards();
+      },
+    });
+  }
+
+  async function signIn(email: string, code: string): Promise<void> {
+    const previous = profileStore.getState();
+    const profile = await backend.signIn({
+      email,
+      code,
+      isAnonymous: previous.profile.isAnonymous,
+    });
+    syncEngine?.stop();
+    if (previous.email === email && previous.profile.id !== profile.id) {
+      // The address's earlier account was deleted. Sessions that never reached it are carried over.
+      const pendingSessions = sessionRepository
+        .listSessions(previous.profile.id)
+        .filter((session) => session.syncState === 'pending');
+      transferSessions(sessionRepository, pendingSessions, profile.id);
+    }
+    setAccount({ profile, email });
+    startSync();
+  }
+
+  async function signOut(): Promise<void> {
+    syncEngine?.stop();
+    leaderboardQueries.clearBoards(getProfile().id);
+    clearAccount();
+    store.setState({ status: 'guest', hasSyncFailed: false });
+    await backend.signOut();
+  }
+
+  async function setAnonymous(isAnonymous: boolean): Promise<void> {
+    if (store.getState().status === 'guest') return setGuestAnonymous(isAnonymous);
+    await updateProfile(async (account) => {
+      await account.setAnonymous(isAnonymous);
+      return { isAnonymous };
+    });
+  }
+
+  async function deleteAccount(options: { keepsLocalData: boolean }): Promise<void> {
+    const accountId = getProfile().id;
+    try {
+      await backend.getAccountBackend(accountId).deleteAccount();
+    } catch (error) {
+      const isAlreadyDeleted =
+        store.getState().status === 'deleted' && getErrorReason(error) === 'signed-out';
+      updateStatusFromError(error);
+      if (!isAlreadyDeleted) throw error;
+    }
+    syncEngine?.stop();
+    releaseSessions(sessionRepository, accountId, options);
+    createSyncCursor(storage, accountId).remove();
+    await signOut();
+  }
+
+  const subscriptions = [
+    systemEvents.onForeground(refreshProfile),
+    systemEvents.onReconnect(refreshProfile),
+  ];
+
+  const store = createStore<AccountState>()(() => ({
+    status: 'guest',
+    hasSyncFailed: false,
+    requestCode: (email) => backend.requestCode(email),
+    signIn,
+    signOut,
+    claimNickname: (nickname) =>
+      updateProfile(async (account) => ({ nickname: await account.claimNickname(nickname) })),
+    setAnonymous,
+    deleteAccount,
+    dispose() {
+      syncEngine?.stop();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  }));
+
+  if (getProfile().id !== GUEST_PROFILE_ID) {
+    startSync();
+    refreshProfile();
+  }
+  return store;
+}
