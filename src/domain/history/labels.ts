@@ -1,8 +1,10 @@
 import moment from 'moment';
 
+import { formatInteger } from '../format';
 import type { PushUpVariant, Session } from '../session';
 import { toDayNumber, toLocalDate } from './dates';
 import type { Period } from './periodTotals';
+import type { Reward, RewardDefinition } from './rewards';
 
 export const VARIANT_LABELS: Record<PushUpVariant, string> = { standard: 'Standard', knee: 'Knee' };
 
@@ -45,4 +47,25 @@ export function formatSessionStart({ startedAt, localDate }: Session, today: str
   const day = formatDay(localDate, today);
   const startMs = Date.parse(startedAt);
   return toLocalDate(startMs) === localDate ? `${day}, ${moment(startMs).format('LT')}` : day;
+}
+
+/** What the athlete must do to unlock the reward. */
+export function formatRewardRequirement({ metric, target }: RewardDefinition): string {
+  switch (metric) {
+    case 'totalReps':
+      return target === 1 ? 'One counted push-up' : `${formatInteger(target)} push-ups in total`;
+    case 'longestStreak':
+      return `Push-ups on ${target} days in a row`;
+    case 'bestChallengeReps':
+      return `${target} push-ups in one challenge`;
+  }
+}
+
+/** "340 / 1,000" */
+export function formatRewardProgress({ progress, target }: Reward): string {
+  return `${formatInteger(progress)} / ${formatInteger(target)}`;
+}
+
+export function formatUnlockDay(unlockedAt: string, today: string): string {
+  return formatDay(toLocalDate(Date.parse(unlockedAt)), today);
 }

@@ -56,3 +56,12 @@ export function getPeriodTotals(index: HistoryIndex, today: string): Record<Peri
     month: listMonthTotals(index, today),
   };
 }
+
+/** Returns Monday to Sunday of the week of `today`. Days that are not in `dayTotals` have 0 reps. */
+export function listWeekDays(dayTotals: readonly DatedReps[], today: string): DatedReps[] {
+  const monday = toWeekStartDayNumber(today);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => {
+    const date = fromDayNumber(monday + offset);
+    return dayTotals.find((total) => total.date === date) ?? { date, reps: 0 };
+  });
+}

@@ -1,0 +1,127 @@
+import { useState, type ComponentType } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+
+import type { DatedReps } from '@/domain/history/historyIndex';
+import { formatDate } from '@/domain/history/labels';
+import { spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/useColors';
+
+import { PLOT_HEIGHT, Y_AXIS_WIDTH, type PlotProps } from './plotLayout';
+import { AppText } from '../ui/AppText';
+
+const AXIS_LABEL_WIDTH = 52;
+/** gifted-charts draws this much space above the top grid line. */
+const PLOT_TOP_PADDING = 10;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ChartScrubberProps {
+  Plot: ComponentType<PlotProps>;
+  points: readonly DatedReps[];
+  /** The moment pattern of the x-axis labels. */
+  axisDatePattern: string;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+  accessibilityLabel: string;
+  accessibilityValueText: string;
+}
+
+/** A plot that works as one slider, because a single bar is narrower than a finger. */
+export function ChartScrubber({
+  Plot,
+  points,
+  axisDatePattern,
+  selectedIndex,
+  onSelect,
+  accessibilityLabel,
+  accessibilityValueText,
+}: ChartScrubberProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const slotWidth = (width - Y_AXIS_WIDTH) / points.length;
+  const lastIndex = points.length - 1;
+
+  const selectIndex = (index: number) => onSelect(clamp(index, 0, lastIndex));
+  const selectTouchedPoint = ({ x }: { x: number }) =>
+    selectIndex(Math.floor((x - Y_AXIS_WIDTH) / slotWidth));
+  const selectAdjacentPoint = ({ nativeEvent }: AccessibilityActionEvent) =>
+    selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  const gesture = Gesture.Race(
+    Gesture.Pan().runOnJS(true).activeOffsetX([-10, 10]).onUpdate(selectTouchedPoint),
+    Gesture.Tap().runOnJS(true).maxDistance(10).onStart(selectTouchedPoint),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={accessibilityLabel}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={selectedIndex}
+        aria-valuetext={accessibilityValueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={selectAdjacentPoint}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.scrubber}
+      >
+        {slotWidth > 0 && (
+          <View aria-hidden style={styles.drawing}>
+            <View
+              style={[
+                styles.selection,
+                { left: Y_AXIS_WIDTH + selectedIndex * slotWidth, width: slotWidth },
+              ]}
+            />
+            <Plot
+              values={points.map((point) => point.reps)}
+              selectedIndex={selectedIndex}
+              slotWidth={slotWidth}
+            />
+            <DateAxis
+              labels={points.map(({ date }) => formatDate(date, axisDatePattern))}
+              slotWidth={slotWidth}
+            />
+          </View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Shows as many labels as fit, counting back from the last. gifted-charts would truncate them. */
+function DateAxis({ labels, slotWidth }: { labels: readonly string[]; slotWidth: number }) {
+  const styles = useStyles();
+  const labelInterval = Math.ceil(AXIS_LABEL_WIDTH / slotWidth);
+  return labels.map((label, index) => {
+    if ((labels.length - 1 - index) % labelInterval !== 0) return null;
+    const left = Y_AXIS_WIDTH + (index + 0.5) * slotWidth - AXIS_LABEL_WIDTH / 2;
+    return (
+      <AppText
+        key={index}
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.1}
+        style={[styles.axisLabel, { left }]}
+      >
+        {label}
+      </AppText>
+    );
+  });
+}
+
+const useStyles = createStyles((colors) => ({
+  scrubber: { height: PLOT_TOP_PADDING + PLOT_HEIGHT + spacing.xl },
+  drawing: { flex: 1, pointerEvents: 'none' },
+  selection: {
+    position: 'absolute',
+    top: PLOT_TOP_PADDING,
+    height: PLOT_HEIGHT,
+    backgroundColor: colors.track,
+    opacity: 0.7,
+  },
+  axisLabel: { position: 'absolute', bottom: 0, width: AXIS_LABEL_WIDTH },
+}));
