@@ -32,8 +32,8 @@ export const BADGE_ARTWORK: Record<RewardCode, BadgeArtwork> = {
   'first-rep': {
     caption: '1st',
     palette: { light: '#4ADE80', dark: '#15803D', rim: '#14532D' },
-    fillPath: 'M24 31a5.5 5.5 0 1 0 11 0a5.5 5.5 0 1 0-11 0z',
-    strokePath: 'M39 50V36l31 14M39 37.5l15 6',
+    fillPath:
+      'M23 29a6 6 0 1 0 12 0a6 6 0 1 0-12 0zM36 35a5 5 0 0 1 7.2-4.5L71.5 46.5a3 3 0 0 1-2.6 5.4L42 40.5V49a3 3 0 0 1-3 3h-5a2 2 0 0 1 0-4h2z',
   },
   // Rank chevrons
   'total-100': {

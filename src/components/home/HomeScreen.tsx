@@ -1,27 +1,22 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { formatCount } from '@/domain/format';
 import { formatDate } from '@/domain/history/labels';
 import type { WorkoutMode } from '@/domain/session';
 import { useAppStore } from '@/state/appContext';
 import { useStartWorkout } from '@/state/workout/useStartWorkout';
 import { spacing } from '@/theme/tokens';
 
+import { PersonalBestCard } from './PersonalBestCard';
 import { RewardsCard } from './RewardsCard';
 import { StreakCard } from './StreakCard';
 import { TodayCard } from './TodayCard';
-import { MetricGrid, MetricTile } from '../ui/MetricTile';
 import { Page, pageContentStyle } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
 import { CameraPermissionBanner } from '../workout/CameraPermissionBanner';
 
 export function HomeScreen() {
   const today = useAppStore('history', (state) => state.today);
-  const weekReps = useAppStore('history', (state) => state.weekReps);
-  const personalBest = useAppStore('history', (state) => state.personalBest);
   const startWorkout = useStartWorkout();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -38,15 +33,7 @@ export function HomeScreen() {
         <CameraPermissionBanner />
         <TodayCard onStart={handleStart} />
         <StreakCard />
-        <MetricGrid>
-          <MetricTile
-            icon={Trophy}
-            tone={personalBest ? 'warning' : 'neutral'}
-            label="Personal best"
-            value={personalBest ? formatCount(personalBest.reps, 'rep') : 'None yet'}
-          />
-          <MetricTile icon={CalendarDays} label="This week" value={formatCount(weekReps, 'rep')} />
-        </MetricGrid>
+        <PersonalBestCard />
         <RewardsCard />
       </ScrollView>
     </Page>

@@ -5,8 +5,8 @@ import { formatCount } from '@/domain/format';
 import { useAppStore } from '@/state/appContext';
 import { spacing } from '@/theme/tokens';
 
+import { InlineMetric } from './InlineMetric';
 import { WeekDays } from './WeekDays';
-import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 
@@ -16,8 +16,12 @@ export function StreakCard() {
     <Card>
       <View style={styles.header}>
         <IconTile icon={Flame} tone={streak.current > 0 ? 'warning' : 'neutral'} />
-        <StreakLength label="Current streak" dayCount={streak.current} />
-        <StreakLength label="Longest streak" dayCount={streak.longest} align="right" />
+        <InlineMetric label="Current streak" value={formatCount(streak.current, 'day')} />
+        <InlineMetric
+          label="Longest streak"
+          value={formatCount(streak.longest, 'day')}
+          align="right"
+        />
       </View>
       <Divider />
       <WeekDays />
@@ -25,27 +29,6 @@ export function StreakCard() {
   );
 }
 
-interface StreakLengthProps {
-  label: string;
-  dayCount: number;
-  align?: 'right';
-}
-
-function StreakLength({ label, dayCount, align }: StreakLengthProps) {
-  const value = formatCount(dayCount, 'day');
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.length}>
-      <AppText variant="subheading" align={align}>
-        {value}
-      </AppText>
-      <AppText variant="caption" color="textMuted" align={align}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  length: { flex: 1 },
 });

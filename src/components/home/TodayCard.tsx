@@ -30,7 +30,7 @@ export function TodayCard({ onStart }: { onStart: (mode: WorkoutMode) => void })
             <AppText variant="overline" color="white">
               Reps today
             </AppText>
-            <AppText variant="display" color="white" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant={todayReps < 1000 ? 'display' : 'title'} color="white">
               {formatInteger(todayReps)}
             </AppText>
           </View>

@@ -71,7 +71,7 @@ export function ChartCard({ accessibilityLabel, Plot, points, period, pageSize }
       <ChartScrubber
         Plot={Plot}
         points={points.slice(startIndex, endIndex)}
-        axisDatePattern={period === 'month' ? 'MMM' : 'MMM D'}
+        axisDatePattern={period === 'month' ? 'MMM ’YY' : 'MMM D'}
         selectedIndex={selectedIndex - startIndex}
         onSelect={(indexInPage) => selectIndex(startIndex + indexInPage)}
         accessibilityLabel={accessibilityLabel}

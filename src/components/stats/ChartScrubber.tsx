@@ -8,12 +8,15 @@ import { formatDate } from '@/domain/history/labels';
 import { spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
-import { PLOT_HEIGHT, Y_AXIS_WIDTH, type PlotProps } from './plotLayout';
-import { AppText } from '../ui/AppText';
+import {
+  getSlotCenter,
+  PLOT_HEIGHT,
+  PLOT_TOP_PADDING,
+  Y_AXIS_WIDTH,
+  type PlotProps,
+} from './plotLayout';
+import { XAxisLabels } from './XAxisLabels';
 
-const AXIS_LABEL_WIDTH = 52;
-/** gifted-charts draws this much space above the top grid line. */
-const PLOT_TOP_PADDING = 10;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartScrubberProps {
@@ -41,6 +44,7 @@ export function ChartScrubber({
   const [width, setWidth] = useState(0);
   const slotWidth = (width - Y_AXIS_WIDTH) / points.length;
   const lastIndex = points.length - 1;
+  const values = points.map((point) => point.reps);
 
   const selectIndex = (index: number) => onSelect(clamp(index, 0, lastIndex));
   const selectTouchedPoint = ({ x }: { x: number }) =>
@@ -69,18 +73,9 @@ export function ChartScrubber({
       >
         {slotWidth > 0 && (
           <View aria-hidden style={styles.drawing}>
-            <View
-              style={[
-                styles.selection,
-                { left: Y_AXIS_WIDTH + selectedIndex * slotWidth, width: slotWidth },
-              ]}
-            />
-            <Plot
-              values={points.map((point) => point.reps)}
-              selectedIndex={selectedIndex}
-              slotWidth={slotWidth}
-            />
-            <DateAxis
+            <View style={[styles.cursor, { left: getSlotCenter(selectedIndex, slotWidth) }]} />
+            <Plot values={values} selectedIndex={selectedIndex} slotWidth={slotWidth} />
+            <XAxisLabels
               labels={points.map(({ date }) => formatDate(date, axisDatePattern))}
               slotWidth={slotWidth}
             />
@@ -91,37 +86,14 @@ export function ChartScrubber({
   );
 }
 
-/** Shows as many labels as fit, counting back from the last. gifted-charts would truncate them. */
-function DateAxis({ labels, slotWidth }: { labels: readonly string[]; slotWidth: number }) {
-  const styles = useStyles();
-  const labelInterval = Math.ceil(AXIS_LABEL_WIDTH / slotWidth);
-  return labels.map((label, index) => {
-    if ((labels.length - 1 - index) % labelInterval !== 0) return null;
-    const left = Y_AXIS_WIDTH + (index + 0.5) * slotWidth - AXIS_LABEL_WIDTH / 2;
-    return (
-      <AppText
-        key={index}
-        variant="caption"
-        color="textMuted"
-        align="center"
-        maxFontSizeMultiplier={1.1}
-        style={[styles.axisLabel, { left }]}
-      >
-        {label}
-      </AppText>
-    );
-  });
-}
-
 const useStyles = createStyles((colors) => ({
-  scrubber: { height: PLOT_TOP_PADDING + PLOT_HEIGHT + spacing.xl },
+  scrubber: { height: PLOT_TOP_PADDING + PLOT_HEIGHT + spacing.xl, marginRight: spacing.xs },
   drawing: { flex: 1, pointerEvents: 'none' },
-  selection: {
+  cursor: {
     position: 'absolute',
-    top: PLOT_TOP_PADDING,
-    height: PLOT_HEIGHT,
-    backgroundColor: colors.track,
-    opacity: 0.7,
+    height: PLOT_TOP_PADDING + PLOT_HEIGHT,
+    width: 1,
+    marginLeft: -0.5,
+    backgroundColor: colors.outline,
   },
-  axisLabel: { position: 'absolute', bottom: 0, width: AXIS_LABEL_WIDTH },
 }));

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '@/theme/useColors';
+
+import { PlankFigure } from '../illustrations/PlankFigure';
 
 const FLOOR_Y = 160;
 const BAR_HEIGHTS = [44, 66, 88, 114, 142];
@@ -29,14 +31,15 @@ export function EmptyStatsIllustration() {
         ))}
         <Path d="M62 22l4 10 10 4-10 4-4 10-4-10-10-4 10-4z" fill={colors.warningVivid} />
         <Path d="M92 12l2 5 5 2-5 2-2 5-2-5-5-2 5-2z" fill={colors.primaryVivid} />
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path d={`M8 ${FLOOR_Y}h244`} stroke={colors.outline} strokeWidth={3} />
-          <Path d="M112 120l-76 23 3 10" stroke={colors.text} strokeWidth={12} />
-          <Path d="M120 117.5l-26 8" stroke={colors.text} strokeWidth={20} />
-          <Path d="M176 104v49h9" stroke={colors.text} strokeWidth={11} />
-          <Path d="M174 101l-50 15" stroke={colors.primary} strokeWidth={25} />
+        <Path
+          d={`M8 ${FLOOR_Y}h244`}
+          stroke={colors.outline}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+        <G transform="translate(228 68) scale(-1 1)">
+          <PlankFigure color={colors.primary} />
         </G>
-        <Circle cx={203} cy={90} r={13.5} fill={colors.text} />
       </Svg>
     </View>
   );

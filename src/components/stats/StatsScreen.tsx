@@ -46,7 +46,7 @@ function EmptyStats() {
       <MessagePanel
         illustration={<EmptyStatsIllustration />}
         title="No sessions yet"
-        message="Save your first set, and your totals, streaks and challenge results will show up here."
+        message="Save your first set to see your totals, streaks and challenge results."
       >
         <Button label="Choose a workout" onPress={() => router.navigate('/')} />
       </MessagePanel>

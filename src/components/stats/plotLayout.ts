@@ -3,13 +3,18 @@ import type { Colors } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 
 export const PLOT_HEIGHT = 140;
-export const Y_AXIS_WIDTH = 34;
+export const PLOT_TOP_PADDING = 8;
+export const Y_AXIS_WIDTH = 30;
 
 /** A plot centres each value in a slot of `slotWidth`, to the right of the y axis. */
 export interface PlotProps {
   values: readonly number[];
   selectedIndex: number;
   slotWidth: number;
+}
+
+export function getSlotCenter(index: number, slotWidth: number): number {
+  return Y_AXIS_WIDTH + (index + 0.5) * slotWidth;
 }
 
 /** The gifted-charts props that the bar plot and the line plot share. */
@@ -22,9 +27,13 @@ export function getAxisProps({ values, slotWidth }: PlotProps, colors: Colors) {
     maxValue: getAxisMaximum(Math.max(...values)),
     noOfSections: AXIS_SECTION_COUNT,
     formatYLabel: (label: string) => formatAxisValue(Number(label)),
+    // Axis labels have a fixed width. The selected value above the chart follows the text size.
+    allowFontScaling: false,
+    yAxisTextStyle: [typography.caption, { color: colors.textMuted }],
+    yAxisLabelContainerStyle: { alignItems: 'flex-start' } as const,
+    yAxisExtraHeight: PLOT_TOP_PADDING,
     yAxisLabelWidth: Y_AXIS_WIDTH,
     yAxisThickness: 0,
-    yAxisTextStyle: [typography.caption, { color: colors.textMuted }],
     xAxisColor: colors.border,
     xAxisLabelsHeight: 0,
     rulesType: 'solid',

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+
+interface InlineMetricProps {
+  label: string;
+  value: string;
+  align?: 'right';
+}
+
+/** A figure in a row of a card. A screen reader hears one item: "Current streak: 3 days". */
+export function InlineMetric({ label, value, align }: InlineMetricProps) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.metric}>
+      <AppText variant="subheading" align={align}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="textMuted" align={align}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ metric: { flex: 1 } });
