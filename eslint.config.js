@@ -34,12 +34,12 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -22,7 +22,7 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['**/__tests__/**/*.test.tsx'],
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|lucide-react-native|@shopify))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|lucide-react-native|@shopify|vision-camera-resize-plugin))',
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
       ],

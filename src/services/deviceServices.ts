@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Tone } from '@/domain/coaching/cues';
 import type { KeyValueStorage } from '@/lib/storage';
 
 import type { PoseCamera } from './poseCamera';
@@ -20,7 +21,7 @@ export interface SystemEvents {
   onReconnect(listener: () => void): Unsubscribe;
 }
 
-export type Tone = 'tick' | 'start' | 'rep' | 'warning' | 'finish';
+export type { Tone };
 
 /** Sound is heard with the silent switch on, and mixes with other apps' music. Nothing throws. */
 export interface FeedbackOutput {
