@@ -1,12 +1,18 @@
-import { startApp } from '@/startApp';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { startApp } from '@/startApp';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { exposeTestControls } from './browser/testControls';
+import { createEmulatorBackend } from './firebase/emulatorBackend';
 
 async function startBrowserApp() {
   await LoadSkiaWeb({ locateFile: (fileName) => `/wasm/${fileName}` });
-  const app = startApp(createBrowserServices());
+  const app = startApp({
+    ...createBrowserServices(),
+    backend: createEmulatorBackend({ persistence: browserLocalPersistence }),
+  });
   exposeTestControls(app);
 }
 

@@ -1,4 +1,7 @@
+import type { Backend } from './backend/backend';
 import type { DeviceServices } from './deviceServices';
 
 /** Everything that an entry point passes to `startApp`. */
-export type AppServices = DeviceServices;
+export interface AppServices extends DeviceServices {
+  backend: Backend;
+}

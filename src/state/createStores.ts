@@ -1,11 +1,14 @@
 import type { AppServices } from '@/services/appServices';
 import { createSessionRepository } from '@/services/sessions/sessionRepository';
 
+import { createAccountStores } from './account/createAccountStores';
 import { createCameraPermissionStore } from './cameraPermissionStore';
 import { createDialogStore } from './dialogStore';
 import { createHistoryStore } from './history/historyStore';
 import { createProfileStore } from './profileStore';
+import { startReminderScheduling } from './reminders/reminderScheduling';
 import { createSettingsStore } from './settingsStore';
+import { createDraftStore } from './workout/draftStore';
 
 export type AppContextValue = ReturnType<typeof createStores>;
 export type AppStores = AppContextValue['stores'];
@@ -16,13 +19,22 @@ export function createStores(services: AppServices) {
   const settingsStore = createSettingsStore(services.storage, dialogStore);
   const profileStore = createProfileStore(services);
   const historyStore = createHistoryStore({ services, sessionRepository, profileStore });
+  const { accountStore, leaderboardQueries } = createAccountStores({
+    services,
+    sessionRepository,
+    profileStore,
+  });
+  startReminderScheduling({ services, settingsStore, historyStore });
 
   return {
     services,
     sessionRepository,
+    leaderboardQueries,
     stores: {
+      account: accountStore,
       cameraPermission: createCameraPermissionStore(services),
       dialog: dialogStore,
+      drafts: createDraftStore({ storage: services.storage, sessionRepository, profileStore }),
       history: historyStore,
       profile: profileStore,
       settings: settingsStore,

@@ -37,6 +37,9 @@ export function RootNavigator() {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="session/[id]" />
+          <Stack.Screen name="workout" options={{ animation: 'fade', gestureEnabled: false }} />
+          <Stack.Screen name="summary/[id]" options={{ animation: 'fade' }} />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

@@ -15,6 +15,8 @@ const LABEL_COLORS = {
   tonal: 'primary',
   /** For a hero card or the camera. */
   inverse: 'brandDeep',
+  /** A quiet button for the camera. */
+  overlay: 'white',
   danger: 'white',
   text: 'primary',
 } as const satisfies Record<string, TextColor>;
@@ -103,6 +105,7 @@ const useStyles = createStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.border },
   tonal: { backgroundColor: colors.primarySoft },
   inverse: { backgroundColor: fixedColors.white },
+  overlay: { backgroundColor: fixedColors.highlight },
   danger: { backgroundColor: fixedColors.alert },
   text: {},
 }));
