@@ -1,0 +1,11 @@
+// Metro resolves an imported asset to its id in the asset registry.
+
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

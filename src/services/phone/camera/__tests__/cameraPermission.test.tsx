@@ -1,0 +1,40 @@
+import { setUpPhone } from '../../../../../test/support/phone/cameraHarness';
+import { nativeCameraModule } from '../../../../../test/support/phone/nativeCamera';
+
+const { getCameraPermissionStatus, requestCameraPermission } = nativeCameraModule;
+
+it.each([
+  ['not-determined', 'undetermined'],
+  ['granted', 'granted'],
+  ['denied', 'denied'],
+  ['restricted', 'denied'],
+])('maps the iOS status %s to %s', (status, expectedPermission) => {
+  const camera = setUpPhone('ios');
+  getCameraPermissionStatus.mockReturnValue(status);
+
+  expect(camera.getPermission()).toBe(expectedPermission);
+});
+
+describe('on Android', () => {
+  it('is undetermined before the first request, although the status is denied', () => {
+    const camera = setUpPhone('android');
+    getCameraPermissionStatus.mockReturnValue('denied');
+
+    expect(camera.getPermission()).toBe('undetermined');
+  });
+
+  it.each([
+    ['denied', 'a first refusal', 'denied', 'not-determined'],
+    ['denied', 'a permanent refusal', 'denied', 'denied'],
+    ['granted', 'a refusal is reversed in Settings', 'denied', 'granted'],
+    ['undetermined', 'a one-time grant expires', 'granted', 'denied'],
+  ])('is %s after %s', async (expectedPermission, _scenario, requestResult, laterStatus) => {
+    const camera = setUpPhone('android');
+    requestCameraPermission.mockResolvedValue(requestResult);
+    expect(await camera.requestPermission()).toBe(requestResult);
+
+    getCameraPermissionStatus.mockReturnValue(laterStatus);
+
+    expect(camera.getPermission()).toBe(expectedPermission);
+  });
+});
