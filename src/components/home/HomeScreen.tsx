@@ -14,6 +14,7 @@ import { TodayCard } from './TodayCard';
 import { Page, pageContentStyle } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
 import { CameraPermissionBanner } from '../workout/CameraPermissionBanner';
+import { UnsavedWorkoutBanner } from '../workout/UnsavedWorkoutBanner';
 
 export function HomeScreen() {
   const today = useAppStore('history', (state) => state.today);
@@ -31,6 +32,7 @@ export function HomeScreen() {
       <ScrollView ref={scrollViewRef} contentContainerStyle={[pageContentStyle, styles.content]}>
         <PageHeader title="Upcount" caption={formatDate(today, 'dddd, MMMM D')} />
         <CameraPermissionBanner />
+        <UnsavedWorkoutBanner />
         <TodayCard onStart={handleStart} />
         <StreakCard />
         <PersonalBestCard />

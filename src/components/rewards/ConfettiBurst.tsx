@@ -9,7 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { BADGE_ARTWORK } from '@/theme/badgeArtwork';
+import { CONFETTI_COLORS } from '@/theme/badgeArtwork';
 
 const PIECE_COUNT = 30;
 const DURATION_MS = 2200;
@@ -17,7 +17,6 @@ const SPREAD_RADIUS = 150;
 const FALL_DISTANCE = 160;
 /** Successive multiples of the golden angle spread evenly around a circle. */
 const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
-const PIECE_COLORS = Object.values(BADGE_ARTWORK).map(({ palette }) => palette.light);
 
 /** Plays once on mount, outward from the top centre of its parent. */
 export function ConfettiBurst() {
@@ -39,7 +38,7 @@ export function ConfettiBurst() {
 function ConfettiPiece({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const angle = index * GOLDEN_ANGLE_RADIANS;
   const finalRadius = SPREAD_RADIUS * Math.sqrt((index + 1) / PIECE_COUNT);
-  const backgroundColor = PIECE_COLORS[index % PIECE_COLORS.length];
+  const backgroundColor = CONFETTI_COLORS[index % CONFETTI_COLORS.length];
 
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();

@@ -65,10 +65,10 @@ const styles = StyleSheet.create({
   personalBest: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    alignSelf: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
   label: { flexShrink: 1 },

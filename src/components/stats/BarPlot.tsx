@@ -2,15 +2,14 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { useColors } from '@/theme/useColors';
 
-import { getAxisProps, type PlotProps } from './plotLayout';
+import { getAxisProps, Y_AXIS_WIDTH, type PlotProps } from './plotLayout';
 
 const MAX_BAR_WIDTH = 28;
 /** An empty period is drawn as a grey bar of this height. */
 const MIN_BAR_HEIGHT = 4;
 
-export function BarPlot(props: PlotProps) {
+export function BarPlot({ values, selectedIndex, slotWidth }: PlotProps) {
   const colors = useColors();
-  const { values, selectedIndex, slotWidth } = props;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.68);
   const gapWidth = slotWidth - barWidth;
 
@@ -21,11 +20,14 @@ export function BarPlot(props: PlotProps) {
 
   return (
     <BarChart
-      {...getAxisProps(props, colors)}
+      {...getAxisProps(values, colors)}
       data={values.map((value, index) => ({ value, frontColor: getBarColor(value, index) }))}
       barWidth={barWidth}
       spacing={gapWidth}
-      initialSpacing={gapWidth / 2}
+      // Half a gap before the first bar and after the last centres each bar in its slot.
+      initialSpacing={0}
+      yAxisLabelWidth={Y_AXIS_WIDTH + gapWidth / 2}
+      width={slotWidth * values.length - gapWidth}
       minHeight={MIN_BAR_HEIGHT}
       barBorderTopLeftRadius={barWidth / 3}
       barBorderTopRightRadius={barWidth / 3}

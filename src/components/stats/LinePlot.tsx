@@ -4,17 +4,17 @@ import { useColors } from '@/theme/useColors';
 
 import { getAxisProps, type PlotProps } from './plotLayout';
 
-export function LinePlot(props: PlotProps) {
+export function LinePlot({ values, selectedIndex, slotWidth }: PlotProps) {
   const colors = useColors();
-  const { values, selectedIndex, slotWidth } = props;
   return (
     <LineChart
-      {...getAxisProps(props, colors)}
+      {...getAxisProps(values, colors)}
       data={values.map((value, index) => ({
         value,
         dataPointRadius: index === selectedIndex ? 5.5 : 3,
         dataPointColor: index === selectedIndex ? colors.warning : colors.warningVivid,
       }))}
+      width={slotWidth * values.length}
       spacing={slotWidth}
       initialSpacing={slotWidth / 2}
       color={colors.warningVivid}

@@ -26,6 +26,7 @@ export const SessionRow = memo(function SessionRow({ session }: { session: Sessi
 
   async function confirmDelete() {
     const isDeleted = await deleteSession(session);
+    isSwipingRef.current = false;
     if (!isDeleted) swipeableRef.current?.close();
   }
 

@@ -4,7 +4,7 @@ import { typography } from '@/theme/typography';
 
 export const PLOT_HEIGHT = 140;
 export const PLOT_TOP_PADDING = 8;
-export const Y_AXIS_WIDTH = 30;
+export const Y_AXIS_WIDTH = 32;
 
 /** A plot centres each value in a slot of `slotWidth`, to the right of the y axis. */
 export interface PlotProps {
@@ -18,9 +18,8 @@ export function getSlotCenter(index: number, slotWidth: number): number {
 }
 
 /** The gifted-charts props that the bar plot and the line plot share. */
-export function getAxisProps({ values, slotWidth }: PlotProps, colors: Colors) {
+export function getAxisProps(values: readonly number[], colors: Colors) {
   return {
-    width: slotWidth * values.length,
     height: PLOT_HEIGHT,
     endSpacing: 0,
     disableScroll: true,
@@ -30,7 +29,6 @@ export function getAxisProps({ values, slotWidth }: PlotProps, colors: Colors) {
     // Axis labels have a fixed width. The selected value above the chart follows the text size.
     allowFontScaling: false,
     yAxisTextStyle: [typography.caption, { color: colors.textMuted }],
-    yAxisLabelContainerStyle: { alignItems: 'flex-start' } as const,
     yAxisExtraHeight: PLOT_TOP_PADDING,
     yAxisLabelWidth: Y_AXIS_WIDTH,
     yAxisThickness: 0,
