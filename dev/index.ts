@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { startApp } from '@/startApp';
 
 import { createBrowserServices } from './browser/createBrowserServices';
+import { mountDevPanel } from './browser/panel/DevPanel';
 import { exposeTestControls } from './browser/testControls';
 import { createEmulatorBackend } from './firebase/emulatorBackend';
 
@@ -13,6 +14,7 @@ async function startBrowserApp() {
     ...createBrowserServices(),
     backend: createEmulatorBackend({ persistence: browserLocalPersistence }),
   });
+  mountDevPanel(app);
   exposeTestControls(app);
 }
 

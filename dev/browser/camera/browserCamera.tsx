@@ -1,6 +1,10 @@
-import type { PoseCamera } from '@/services/poseCamera';
+import { useStore } from 'zustand';
+
+import type { PoseCamera, PoseCameraPreviewProps } from '@/services/poseCamera';
 
 import { devSettings } from '../devSettings';
+import { loadBrowserModel } from './browserModel';
+import { ModelPreview } from './ModelPreview';
 import { ScriptedPreview } from './ScriptedPreview';
 
 export const browserCamera: PoseCamera = {
@@ -11,6 +15,13 @@ export const browserCamera: PoseCamera = {
     }
     return devSettings.getState().cameraPermission;
   },
-  preloadModel() {},
-  Preview: ScriptedPreview,
+  preloadModel() {
+    if (devSettings.getState().source !== 'poses') void loadBrowserModel();
+  },
+  Preview: BrowserPreview,
 };
+
+function BrowserPreview(props: PoseCameraPreviewProps) {
+  const isScripted = useStore(devSettings, (settings) => settings.source === 'poses');
+  return isScripted ? <ScriptedPreview {...props} /> : <ModelPreview {...props} />;
+}
