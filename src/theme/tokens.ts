@@ -61,7 +61,7 @@ export const gradients = {
   primary: ['#16873F', '#166534'],
   hero: ['#15803D', '#0D4526'],
   gold: ['#FCD34D', '#F59E0B'],
-  camera: ['#1C2A22', '#070A08'],
+  cameraScrim: ['#070A08', '#070A0800'],
 } as const;
 
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;

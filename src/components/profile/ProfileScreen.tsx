@@ -1,12 +1,32 @@
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
 import { TrainingSettings } from './TrainingSettings';
+import { ExportCsvRow } from '../export/ExportCsvRow';
+import { RewardsGrid } from '../rewards/RewardsGrid';
+import { ListCard } from '../ui/Card';
+import { ActionRow } from '../ui/ListRow';
 import { ScrollPage } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
+import { Section } from '../ui/Section';
 
 export function ProfileScreen() {
   return (
     <ScrollPage>
       <PageHeader title="Profile" />
+      <RewardsGrid />
       <TrainingSettings />
+      <Section title="Your data">
+        <ListCard>
+          <ExportCsvRow />
+          <ActionRow
+            icon={ShieldCheck}
+            title="Privacy"
+            subtitle="What leaves your phone"
+            onPress={() => router.navigate('/privacy')}
+          />
+        </ListCard>
+      </Section>
     </ScrollPage>
   );
 }

@@ -1,7 +1,8 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -30,21 +31,32 @@ export function RootNavigator() {
     return () => clearTimeout(timeoutId);
   }, [isReady, camera]);
 
+  // The root view and the navigator show behind screens during transitions and rotation.
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+  const navigationTheme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
-        <Stack.Protected guard={isOnboarded}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="session/[id]" />
-          <Stack.Screen name="workout" options={{ animation: 'fade', gestureEnabled: false }} />
-          <Stack.Screen name="summary/[id]" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={!isOnboarded}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
+      <ThemeProvider value={navigationTheme}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="session/[id]" />
+            <Stack.Screen name="workout" options={{ animation: 'fade', gestureEnabled: false }} />
+            <Stack.Screen name="summary/[id]" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </ThemeProvider>
       <DialogOutlet />
     </GestureHandlerRootView>
   );

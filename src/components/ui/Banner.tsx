@@ -7,6 +7,7 @@ import { TONES, type ColorTone } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -20,6 +21,7 @@ interface BannerProps {
 export function Banner({ icon: Icon, title, message, tone = 'warning', children }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(title);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View style={styles.row}>

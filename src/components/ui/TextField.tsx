@@ -6,6 +6,7 @@ import { typography } from '@/theme/typography';
 import { createStyles, useColors } from '@/theme/useColors';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -28,6 +29,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
@@ -47,7 +49,7 @@ export function TextField({
         {...props}
       />
       {hasError && (
-        <AppText role="alert" aria-live="polite" color="danger">
+        <AppText role="alert" color="danger">
           {error}
         </AppText>
       )}

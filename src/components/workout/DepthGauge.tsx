@@ -14,26 +14,20 @@ export function DepthGauge({ depthFraction }: { depthFraction: SharedValue<numbe
     transform: [{ translateY: Math.min(0, depthFraction.get() - 1) * TRACK_HEIGHT }],
   }));
   return (
-    <View style={styles.position}>
-      <View accessible role="img" aria-label="Depth gauge" style={styles.gauge}>
-        <View style={styles.track}>
-          <Animated.View testID="depth-fill" style={[styles.fill, fillStyle]} />
-        </View>
-        <ArrowDownToLine color={accent} size={18} strokeWidth={3} />
+    <View accessible role="img" aria-label="Depth gauge" style={styles.gauge}>
+      <View style={styles.track}>
+        <Animated.View testID="depth-fill" style={[styles.fill, fillStyle]} />
       </View>
+      <ArrowDownToLine color={accent} size={18} strokeWidth={3} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: spacing.xxs,
-    justifyContent: 'center',
-  },
   gauge: {
+    position: 'absolute',
+    top: '22%',
+    right: spacing.xxs,
     gap: spacing.xxs,
     padding: spacing.xxs,
     paddingBottom: spacing.xs,

@@ -31,13 +31,20 @@ export function LiveWorkout({ store }: { store: WorkoutStore }) {
   );
 
   return (
-    <LinearGradient colors={gradients.camera} style={styles.screen}>
+    <View style={styles.screen}>
       <StatusBar style="light" />
       <SafeAreaView style={styles.fill}>
         <View style={styles.fill}>
           <View style={layout.preview}>
             <TrackedPreview store={store} />
           </View>
+          {!isLandscape && (
+            <LinearGradient
+              colors={gradients.cameraScrim}
+              locations={[0.7, 1]}
+              style={styles.scrim}
+            />
+          )}
           <View style={layout.overlay}>
             <Scoreboard store={store} />
             <View style={styles.footer}>
@@ -48,17 +55,18 @@ export function LiveWorkout({ store }: { store: WorkoutStore }) {
           {isLandscape && <View style={styles.landscapeNotices}>{notices}</View>}
         </View>
       </SafeAreaView>
-    </LinearGradient>
+    </View>
   );
 }
 
-const SCOREBOARD_HEIGHT = 240;
+const SCRIM_HEIGHT = 290;
 const CONTROLS_HEIGHT = 76;
 const SIDE_PANEL_WIDTH = 270;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: fixedColors.camera },
   fill: { flex: 1 },
+  scrim: { position: 'absolute', width: '100%', height: SCRIM_HEIGHT },
   footer: { gap: spacing.xs },
   landscapeNotices: {
     gap: spacing.xs,
@@ -70,13 +78,8 @@ const styles = StyleSheet.create({
 });
 
 const portraitLayout = StyleSheet.create({
-  preview: {
-    position: 'absolute',
-    top: SCOREBOARD_HEIGHT,
-    bottom: CONTROLS_HEIGHT,
-    left: 0,
-    right: 0,
-  },
+  // On a short screen, the scoreboard overlaps the top of the preview.
+  preview: { position: 'absolute', bottom: CONTROLS_HEIGHT, width: '100%', height: '64%' },
   overlay: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
 });
 

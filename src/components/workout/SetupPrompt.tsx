@@ -5,6 +5,7 @@ import { formatCount, WORKOUT_MODE_LABELS } from '@/domain/format';
 import type { WorkoutView } from '@/domain/workout/workoutView';
 import { spacing } from '@/theme/tokens';
 
+import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
 import { AppText } from '../ui/AppText';
 
 const STARTING_MESSAGE = {
@@ -18,6 +19,7 @@ export function SetupPrompt({
   view: WorkoutView;
 }) {
   const { title, hint } = setupStatus ? SETUP_MESSAGES[setupStatus] : STARTING_MESSAGE;
+  useWorkoutAnnouncement(title);
   return (
     <View style={styles.prompt}>
       <AppText variant="overline" color={isPaused ? 'gold' : 'accent'} align="center">

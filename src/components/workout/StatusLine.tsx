@@ -6,6 +6,7 @@ import { selectStatusMessage } from '@/domain/coaching/statusMessage';
 import type { WorkoutStore } from '@/state/workout/workoutStore';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
 
+import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
 import { AppText } from '../ui/AppText';
 
 const KIND_COLORS = {
@@ -19,6 +20,7 @@ export function StatusLine({ store }: { store: WorkoutStore }) {
     store,
     useShallow((state) => selectStatusMessage(state.view)),
   );
+  useWorkoutAnnouncement(message?.kind === 'warning' ? message.text : undefined);
   if (!message) return null;
   const colors = KIND_COLORS[message.kind];
   return (
