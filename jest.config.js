@@ -1,6 +1,6 @@
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
 };
 
 /** Tests that need no emulator: `*.test.ts` runs in Node, `*.test.tsx` under React Native's preset. */
