@@ -26,7 +26,9 @@ export function createCameraPermission(
       return isUndetermined ? 'undetermined' : 'denied';
     },
     async requestPermission() {
-      const result = await Camera.requestCameraPermission();
+      // A request pauses the Android activity even when it shows no prompt.
+      const isGranted = Camera.getCameraPermissionStatus() === 'granted';
+      const result = isGranted ? 'granted' : await Camera.requestCameraPermission();
       try {
         records.write(WAS_DENIED_KEY, result === 'denied');
       } catch (error) {

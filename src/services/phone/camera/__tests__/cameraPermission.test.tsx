@@ -15,6 +15,13 @@ it.each([
   expect(camera.getPermission()).toBe(expectedPermission);
 });
 
+it('does not ask the system again once the permission is granted', async () => {
+  requestCameraPermission.mockClear();
+
+  expect(await setUpPhone('android').requestPermission()).toBe('granted');
+  expect(requestCameraPermission).not.toHaveBeenCalled();
+});
+
 describe('on Android', () => {
   it('is undetermined before the first request, although the status is denied', () => {
     const camera = setUpPhone('android');
@@ -30,6 +37,7 @@ describe('on Android', () => {
     ['undetermined', 'a one-time grant expires', 'granted', 'denied'],
   ])('is %s after %s', async (expectedPermission, _scenario, requestResult, laterStatus) => {
     const camera = setUpPhone('android');
+    getCameraPermissionStatus.mockReturnValue('denied');
     requestCameraPermission.mockResolvedValue(requestResult);
     expect(await camera.requestPermission()).toBe(requestResult);
 
