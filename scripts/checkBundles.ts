@@ -46,6 +46,11 @@ for (const platform of PLATFORMS) {
     `${platform} holds the phone's camera pipeline`,
     sources.includes('/src/services/phone/camera/posePipeline.ts'),
   );
+  // With its ESM and CommonJS builds both present, Auth registers with the wrong one and fails.
+  reportCheck(
+    `${platform} holds one build of @firebase/app`,
+    sources.filter((source) => source.includes('/@firebase/app/dist/')).length === 1,
+  );
   reportListCheck(
     `${platform} holds no development or test code`,
     sources.filter((source) => /^\/(dev|test)\/|^\/(app|src)\/.*__tests__/.test(source)),

@@ -1,9 +1,10 @@
 // The entry for a development build: the phone's own services, and the Firebase emulators.
 
+import Constants from 'expo-constants';
+
 import { createAuthPersistence } from '@/services/backend/authPersistence';
 import { createPhoneServices } from '@/services/phone/phoneServices';
 import { startApp } from '@/startApp';
-import Constants from 'expo-constants';
 
 import { createEmulatorBackend } from '../firebase/emulatorBackend';
 
