@@ -13,8 +13,9 @@ interface OpenOptions {
   devSettings?: Partial<DevSettings>;
 }
 
-/** Printed by Chromium itself, for software WebGL and for requests that fail or are refused. */
-const BROWSER_MESSAGE_PATTERN = /GL Driver Message|software WebGL|Failed to load resource/;
+/** Printed by Chromium itself, for a missing GPU and for requests that fail or are refused. */
+const BROWSER_MESSAGE_PATTERN =
+  /GL Driver Message|software WebGL|No available adapters|Failed to load resource/;
 
 /** Drives the app in one page: what a user does, and what the phone does to the app. */
 export class AppDriver {
