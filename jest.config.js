@@ -21,6 +21,15 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['**/__tests__/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // The sources that Metro resolves. The CommonJS build's gestures are not worklets.
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|lucide-react-native|@shopify|vision-camera-resize-plugin))',
         '/node_modules/react-native-reanimated/plugin/',
