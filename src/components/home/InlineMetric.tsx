@@ -22,4 +22,4 @@ export function InlineMetric({ label, value, align }: InlineMetricProps) {
   );
 }
 
-const styles = StyleSheet.create({ metric: { flex: 1 } });
+const styles = StyleSheet.create({ metric: { flexGrow: 1, flexShrink: 1 } });

@@ -35,6 +35,6 @@ export function PersonalBestCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  details: { maxWidth: '38%', alignItems: 'flex-end', gap: spacing.xxs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  details: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xxs },
 });

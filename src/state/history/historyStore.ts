@@ -85,19 +85,21 @@ export function createHistoryStore({
     publishSummary();
   }
 
-  /** Saving a workout and uploading it are the frequent changes; neither rebuilds the index. */
+  /** A save, an upload and a page of a restore in time order do not rebuild the index. */
   function applyChanges(changes: readonly SessionChange[]): void {
     const sessions = listActiveSessions();
     const previousSessions = store.getState().sessions;
     if (sessions === previousSessions) return;
 
-    const addedCount = sessions.length - previousSessions.length;
-    const newest = sessions.at(-1);
-    if (addedCount === 0 && changes.every(isSyncStateChange)) {
-      index.personalBest &&= sessionRepository.getSession(index.personalBest.id) ?? null;
+    const isAppendOnly =
+      changes.every(({ previous }) => previous === undefined) &&
+      sessions[previousSessions.length - 1] === previousSessions.at(-1);
+    if (changes.every(isSyncStateChange)) {
+      const { personalBest } = index;
+      if (personalBest) index.personalBest = sessionRepository.getSession(personalBest.id) ?? null;
       store.setState({ sessions, personalBest: index.personalBest });
-    } else if (addedCount === 1 && newest && changes.every(({ current }) => current === newest)) {
-      appendSession(index, newest);
+    } else if (isAppendOnly) {
+      for (const session of sessions.slice(previousSessions.length)) appendSession(index, session);
       publishSummary();
     } else {
       rebuildIndex();
