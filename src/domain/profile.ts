@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** No nickname can look like a label, because nicknames have no hyphen. */
+const ANON_LABEL_PREFIX = 'Athlete-';
+
 export const profileSchema = z.object({
   /** The account id, or `GUEST_PROFILE_ID`. */
   id: z.string().min(1),
@@ -13,7 +16,11 @@ export type Profile = z.infer<typeof profileSchema>;
 
 /** Maps `randomFraction` in [0, 1) to a label from "Athlete-1000" to "Athlete-9999". */
 export function createAnonLabel(randomFraction: number): string {
-  return `Athlete-${1000 + Math.floor(randomFraction * 9000)}`;
+  return `${ANON_LABEL_PREFIX}${1000 + Math.floor(randomFraction * 9000)}`;
+}
+
+export function isAnonLabel(displayName: string): boolean {
+  return displayName.startsWith(ANON_LABEL_PREFIX);
 }
 
 /** The name that other athletes see on a leaderboard. */

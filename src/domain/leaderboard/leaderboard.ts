@@ -29,3 +29,10 @@ export function rankEntries(entries: readonly Omit<LeaderboardRow, 'rank'>[]): L
   const values = entries.map((entry) => entry.value);
   return entries.map((entry) => ({ rank: values.indexOf(entry.value) + 1, ...entry }));
 }
+
+export function renameOwnRows({ rows, ownRow }: Leaderboard, displayName: string): Leaderboard {
+  return {
+    rows: rows.map((row) => (row.isMe ? { ...row, displayName } : row)),
+    ownRow: ownRow && { ...ownRow, displayName },
+  };
+}

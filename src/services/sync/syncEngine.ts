@@ -7,7 +7,7 @@ import type { SessionChange } from '../sessions/sessionRepository';
 interface SyncEngineOptions extends SyncQueueOptions {
   systemEvents: SystemEvents;
   /** Called when the queue is empty or a task has failed. `error` is `null` in the first case. */
-  onRunEnd(result: { completedTaskCount: number; error: unknown }): void;
+  onRunEnd(error: unknown): void;
 }
 
 export interface SyncEngine {
@@ -56,12 +56,10 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (isRunning) return;
     isRunning = true;
     clearTimeout(retryTimer);
-    let completedTaskCount = 0;
     let error: unknown = null;
     try {
       for (let task = selectNextTask(); task && !isStopped; task = selectNextTask()) {
         await runTask(task);
-        completedTaskCount += 1;
       }
     } catch (taskError) {
       error = taskError;
@@ -71,7 +69,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (error && !isInBackground) {
       retryTimer = setTimeout(runQueue, getRetryDelayMs(consecutiveFailureCount));
     }
-    onRunEnd({ completedTaskCount, error });
+    onRunEnd(error);
   }
 
   function pushChanges(): void {

@@ -94,10 +94,10 @@ export function createAccountStore(
       sessionRepository,
       storage,
       systemEvents,
-      onRunEnd({ completedTaskCount, error }) {
+      onRunEnd(error) {
         store.setState({ hasSyncFailed: error !== null });
         updateStatusFromError(error);
-        if (completedTaskCount > 0) void leaderboardQueries.invalidateBoards();
+        void leaderboardQueries.invalidateBoards();
       },
     });
   }

@@ -12,10 +12,10 @@ const STALE_TIME_MS = 30_000;
 
 const snapshotSchema = leaderboardSchema.extend({ periodKey: z.string(), fetchedAtMs: z.number() });
 
-export type LeaderboardSnapshot = z.infer<typeof snapshotSchema>;
-export type LeaderboardQueries = ReturnType<typeof createLeaderboardQueries>;
-
+type Snapshot = z.infer<typeof snapshotSchema>;
 type Services = Pick<DeviceServices, 'storage' | 'clock'> & { backend: Backend };
+
+export type LeaderboardQueries = ReturnType<typeof createLeaderboardQueries>;
 
 function getCacheKey(accountId: string, board: Board): string {
   return `leaderboard/${accountId}/${board}`;
@@ -25,48 +25,55 @@ export function createLeaderboardQueries({ backend, storage, clock }: Services) 
   const cache = createRecordStorage(storage, snapshotSchema);
   // A request must fail, not pause or retry, for the screen to say that it is offline.
   const queryClient = new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false } },
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS } },
   });
 
-  async function fetchSnapshot(accountId: string, board: Board): Promise<LeaderboardSnapshot> {
-    const fetchedAtMs = clock.getWallTimeMs();
-    const periodKey = getPeriodKey(board, fetchedAtMs);
-    const leaderboard = await backend.getAccountBackend(accountId).getLeaderboard(board, periodKey);
-    return { ...leaderboard, periodKey, fetchedAtMs };
+  function getBoardQuery(accountId: string, board: Board) {
+    const periodKey = getPeriodKey(board, clock.getWallTimeMs());
+    const cacheKey = getCacheKey(accountId, board);
+
+    function readCachedSnapshot(): Snapshot | undefined {
+      const snapshot = cache.read(cacheKey);
+      return snapshot?.periodKey === periodKey ? snapshot : undefined;
+    }
+
+    async function fetchSnapshot(): Promise<Snapshot> {
+      const leaderboard = await backend
+        .getAccountBackend(accountId)
+        .getLeaderboard(board, periodKey);
+      const snapshot = { ...leaderboard, periodKey, fetchedAtMs: clock.getWallTimeMs() };
+      try {
+        cache.write(cacheKey, snapshot);
+      } catch {
+        // Full storage costs only the offline copy. The fetched board is still shown.
+      }
+      return snapshot;
+    }
+
+    return queryOptions({
+      queryKey: ['board', accountId, board, periodKey],
+      queryFn: fetchSnapshot,
+      initialData: readCachedSnapshot,
+      initialDataUpdatedAt: 0,
+    });
   }
 
-  function cacheSnapshot(accountId: string, board: Board, snapshot: LeaderboardSnapshot): void {
-    try {
-      cache.write(getCacheKey(accountId, board), snapshot);
-    } catch {
-      // Full storage costs only the offline copy. The fetched board is still shown.
-    }
+  /** Keyed by `sessionId`, so that a rank from before that session synced is never shown. */
+  function getWorldRankQuery(accountId: string, sessionId: string) {
+    const periodKey = getPeriodKey('challenge', clock.getWallTimeMs());
+    return queryOptions({
+      queryKey: ['worldRank', accountId, sessionId],
+      queryFn: () => backend.getAccountBackend(accountId).getLeaderboard('challenge', periodKey),
+    });
   }
 
   return {
     queryClient,
-    /** The data can be from an earlier period: compare its `periodKey` before showing it. */
-    getBoardQuery: (accountId: string, board: Board) =>
-      queryOptions({
-        queryKey: ['board', accountId, board],
-        async queryFn({ signal }) {
-          const snapshot = await fetchSnapshot(accountId, board);
-          if (!signal.aborted) cacheSnapshot(accountId, board, snapshot);
-          return snapshot;
-        },
-        initialData: () => cache.read(getCacheKey(accountId, board)),
-        initialDataUpdatedAt: 0,
-        staleTime: STALE_TIME_MS,
-      }),
-    /** Keyed by `sessionId`, so that a rank from before that session synced is never shown. */
-    getWorldRankQuery: (accountId: string, sessionId: string) =>
-      queryOptions({
-        queryKey: ['worldRank', accountId, sessionId],
-        queryFn: async () => (await fetchSnapshot(accountId, 'challenge')).ownRow,
-      }),
+    getBoardQuery,
+    getWorldRankQuery,
     /** Reloads the board on screen now, and each other board when it is next shown. */
     async invalidateBoards(): Promise<void> {
-      // A first fetch that is still in flight would otherwise be reused, though it predates the change.
+      // A first fetch that is in flight would otherwise be reused, though it predates the change.
       await queryClient.cancelQueries({ queryKey: ['board'] });
       await queryClient.invalidateQueries();
     },

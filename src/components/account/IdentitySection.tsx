@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '@/state/appContext';
+import { spacing } from '@/theme/tokens';
+
+import { AccountStatusBanner } from './AccountStatusBanner';
+import { AnonymousRow } from './AnonymousRow';
+import { IdentityHero } from './IdentityHero';
+import { NicknameForm } from './NicknameForm';
+import { ListCard } from '../ui/Card';
+
+export function IdentitySection() {
+  const status = useAppStore('account', (state) => state.status);
+  return (
+    <View style={styles.section}>
+      <IdentityHero />
+      {status === 'guest' || status === 'signed-in' ? (
+        <ListCard>
+          {status === 'signed-in' && <NicknameForm />}
+          <AnonymousRow />
+        </ListCard>
+      ) : (
+        <AccountStatusBanner />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import { Button, type ButtonVariant } from '../ui/Button';
+
+export function SignInButton({ variant }: { variant?: ButtonVariant }) {
+  return <Button label="Sign in" variant={variant} onPress={() => router.navigate('/sign-in')} />;
+}
