@@ -11,6 +11,7 @@ export const typography = StyleSheet.create({
   /** The rep count and the countdown, read from 2 m. */
   giant: { fontFamily: HEAVY, fontSize: 150, lineHeight: 170, letterSpacing: -4 },
   display: { fontFamily: HEAVY, fontSize: 48, lineHeight: 58, letterSpacing: -1 },
+  indicator: { fontFamily: HEAVY, fontSize: 38, lineHeight: 46, letterSpacing: -1 },
   title: { fontFamily: HEAVY, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },
   heading: { fontFamily: HEAVY, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   subheading: { fontFamily: HEAVY, fontSize: 19, lineHeight: 25 },

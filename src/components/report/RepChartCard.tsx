@@ -52,7 +52,7 @@ export function RepChartCard({ report: { depthAngles, repDurationsMs } }: { repo
         Rep by rep
       </AppText>
       <AppText color="warning">
-        Tempo: {formatSeconds(computeMean(repDurationsMs))} on average
+        Tempo: {formatSeconds(computeMean(repDurationsMs))} a rep, without rests
       </AppText>
       <FlatList
         horizontal

@@ -59,6 +59,8 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.xs,
     padding: spacing.xl,
     borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.raised,
     backgroundColor: colors.surface,
   },
   message: { marginBottom: spacing.sm },

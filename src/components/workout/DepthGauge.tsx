@@ -26,7 +26,7 @@ export function DepthGauge({ depthFraction }: { depthFraction: SharedValue<numbe
 const styles = StyleSheet.create({
   gauge: {
     position: 'absolute',
-    top: '22%',
+    top: '30%',
     right: spacing.xxs,
     gap: spacing.xxs,
     padding: spacing.xxs,

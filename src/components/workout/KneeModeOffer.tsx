@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { useAppStore } from '@/state/appContext';
 import type { WorkoutStore } from '@/state/workout/workoutStore';
 
-import { Button } from '../ui/Button';
+import { Button, type ButtonVariant } from '../ui/Button';
 
 /** Switching starts a new set. Reps already counted become a draft, which Home offers for saving. */
-export function KneeModeOffer({ store }: { store: WorkoutStore }) {
+export function KneeModeOffer({ store, variant }: { store: WorkoutStore; variant: ButtonVariant }) {
   const canSwitchOn = useStore(store, ({ view }) => view.isKneeModeOffered);
   const canSwitchOff = useStore(
     store,
@@ -17,7 +17,7 @@ export function KneeModeOffer({ store }: { store: WorkoutStore }) {
   return (
     <Button
       label={canSwitchOn ? 'Count knee push-ups' : 'Count full push-ups'}
-      variant="inverse"
+      variant={variant}
       size="small"
       onPress={() => updateSettings({ isKneeMode: canSwitchOn })}
     />

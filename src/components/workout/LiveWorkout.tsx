@@ -26,7 +26,7 @@ export function LiveWorkout({ store }: { store: WorkoutStore }) {
   const notices = (
     <>
       <StatusLine store={store} />
-      <KneeModeOffer store={store} />
+      <KneeModeOffer store={store} variant="inverse" />
     </>
   );
 
@@ -61,7 +61,7 @@ export function LiveWorkout({ store }: { store: WorkoutStore }) {
 
 const SCRIM_HEIGHT = 290;
 const CONTROLS_HEIGHT = 76;
-const SIDE_PANEL_WIDTH = 270;
+const SIDE_PANEL_WIDTH = 292;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: fixedColors.camera },

@@ -13,7 +13,7 @@ import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
 import { AppText } from '../ui/AppText';
 
 /** Font size times digit count must stay under this for the number to fit the landscape panel. */
-const MAX_DIGITS_SIZE = 330;
+const MAX_DIGITS_SIZE = 360;
 
 /** A giant number that pops when it changes. Reanimated skips the pop under reduced motion. */
 export function PulsingNumber({ value, testID }: { value: number; testID: string }) {

@@ -54,9 +54,8 @@ function Indicators({ view: { challengeSeconds, position, side } }: { view: Work
       <View style={[styles.indicator, styles.position, position === 'down' && styles.down]}>
         <AppText
           testID="position"
-          variant="title"
+          variant="indicator"
           color={position === 'down' ? 'camera' : 'white'}
-          allowFontScaling={false}
         >
           {POSITION_LABELS[position]}
         </AppText>
@@ -67,7 +66,7 @@ function Indicators({ view: { challengeSeconds, position, side } }: { view: Work
         aria-label={`Detected side: ${side ?? 'none'}`}
         style={styles.indicator}
       >
-        <AppText testID="side" variant="title" color="white" allowFontScaling={false}>
+        <AppText testID="side" variant="indicator" color="white">
           {side ? SIDE_LABELS[side] : '–'}
         </AppText>
       </View>
@@ -85,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: fixedColors.highlight,
   },
-  timer: { flex: 3 },
-  position: { flex: 4 },
+  timer: { flex: 2 },
+  position: { flex: 3 },
   down: { backgroundColor: fixedColors.accent },
 });

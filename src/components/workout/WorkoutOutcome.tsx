@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { countRefusals } from '@/domain/report/formReport';
@@ -9,6 +10,7 @@ import { describeTopRefusal } from '@/domain/report/formTip';
 import type { WorkoutStore } from '@/state/workout/workoutStore';
 
 import { CameraErrorPage } from './CameraErrorPage';
+import { KneeModeOffer } from './KneeModeOffer';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { MessagePanel } from '../ui/MessagePanel';
@@ -42,7 +44,9 @@ export function WorkoutOutcome({ store, onRetry }: { store: WorkoutStore; onRetr
       title="No reps counted"
       message={describeTopRefusal(countRefusals(view.refusedAttempts)) ?? NO_ATTEMPT_MESSAGE}
       onRetry={onRetry}
-    />
+    >
+      <KneeModeOffer store={store} variant="tonal" />
+    </RetryPage>
   );
 }
 
@@ -51,9 +55,10 @@ interface RetryPageProps {
   title: string;
   message: string;
   onRetry: () => void;
+  children?: ReactNode;
 }
 
-function RetryPage({ icon, title, message, onRetry }: RetryPageProps) {
+function RetryPage({ icon, title, message, onRetry, children }: RetryPageProps) {
   return (
     <ScrollPage
       footer={
@@ -67,7 +72,9 @@ function RetryPage({ icon, title, message, onRetry }: RetryPageProps) {
         illustration={<IconTile icon={icon} tone="warning" size={72} />}
         title={title}
         message={message}
-      />
+      >
+        {children}
+      </MessagePanel>
     </ScrollPage>
   );
 }
