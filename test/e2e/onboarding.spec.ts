@@ -31,3 +31,14 @@ test('onboarding appears on the first launch only', async ({ app, page }) => {
 
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
+
+test('the anonymous choice carries over to Profile', async ({ app, page }) => {
+  await app.open(FIRST_LAUNCH);
+  await openLastCard(app);
+
+  await page.getByRole('switch', { name: 'Anonymous' }).click();
+  await app.tapButton('Continue');
+  await app.openTab('Profile');
+
+  await expect(page.getByRole('switch', { name: 'Anonymous' })).toBeChecked();
+});

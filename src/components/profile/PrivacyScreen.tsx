@@ -27,7 +27,7 @@ const TOPICS = [
   {
     icon: CloudUpload,
     title: 'If you sign in',
-    text: 'Upcount sends its server, on Google Firebase, your e-mail address, nickname and Anonymous choice, and each saved set: its type, date, times, side and rep count, each rep’s timing and angles, and why any attempt didn’t count. Your address also goes to the mail server that sends your code. Your IP address is used to limit how many codes can be requested.',
+    text: 'Upcount sends its server, on Google Firebase, your e-mail address, nickname and Anonymous choice, and each saved set: its type, date, times, side and rep count, each rep’s timing and angles, and why any attempt didn’t count. Your address also goes to the mail server that sends your code. Your IP address appears in the server’s request logs. A scrambled form of both addresses is kept for up to two days, to limit code requests.',
   },
   {
     icon: Users,

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { TrainingSettings } from './TrainingSettings';
+import { AccountActions } from '../account/AccountActions';
+import { IdentitySection } from '../account/IdentitySection';
 import { ExportCsvRow } from '../export/ExportCsvRow';
 import { RewardsGrid } from '../rewards/RewardsGrid';
 import { ListCard } from '../ui/Card';
@@ -14,6 +16,7 @@ export function ProfileScreen() {
   return (
     <ScrollPage>
       <PageHeader title="Profile" />
+      <IdentitySection />
       <RewardsGrid />
       <TrainingSettings />
       <Section title="Your data">
@@ -27,6 +30,7 @@ export function ProfileScreen() {
           />
         </ListCard>
       </Section>
+      <AccountActions />
     </ScrollPage>
   );
 }
