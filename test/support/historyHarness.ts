@@ -11,7 +11,8 @@ import { createMemoryStorage } from './memoryStorage';
 export function createHistoryHarness(nowTime: string) {
   jest.setSystemTime(Date.parse(nowTime));
   const foregroundListeners = new Set<() => void>();
-  const sessionRepository = createSessionRepository(createMemoryStorage());
+  const storage = createMemoryStorage();
+  const sessionRepository = createSessionRepository(storage);
   const profileStore = createStore(() => ({ profile: { id: GUEST_PROFILE_ID } }));
   const store = createHistoryStore({
     services: {
@@ -28,6 +29,8 @@ export function createHistoryHarness(nowTime: string) {
   });
 
   return {
+    storage,
+    store,
     sessionRepository,
     getState: store.getState,
     emitForeground: () => foregroundListeners.forEach((listener) => listener()),
