@@ -11,9 +11,11 @@ import { PersonalBestCard } from './PersonalBestCard';
 import { RewardsCard } from './RewardsCard';
 import { StreakCard } from './StreakCard';
 import { TodayCard } from './TodayCard';
+import { AccountStatusBanner } from '../account/AccountStatusBanner';
 import { Page, pageContentStyle } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
 import { CameraPermissionBanner } from '../workout/CameraPermissionBanner';
+import { SavedChallengeRank } from '../workout/SavedChallengeRank';
 import { UnsavedWorkoutBanner } from '../workout/UnsavedWorkoutBanner';
 
 export function HomeScreen() {
@@ -33,7 +35,9 @@ export function HomeScreen() {
         <PageHeader title="Upcount" caption={formatDate(today, 'dddd, MMMM D')} />
         <CameraPermissionBanner />
         <UnsavedWorkoutBanner />
+        <AccountStatusBanner />
         <TodayCard onStart={handleStart} />
+        <SavedChallengeRank />
         <StreakCard />
         <PersonalBestCard />
         <RewardsCard />
