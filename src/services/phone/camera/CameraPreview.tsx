@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
@@ -39,10 +39,15 @@ export function CameraPreview({
   const format = useCameraFormat(device, [{ videoResolution: CAPTURE_SIZE }, { fps: TARGET_FPS }]);
   const [previewOrientation, setPreviewOrientation] = useState<Orientation>();
   const pipeline = useMemo(
-    () => device && createPosePipeline(resources, device, previewOrientation),
-    [resources, device, previewOrientation],
+    () => device && createPosePipeline(resources, device),
+    [resources, device],
   );
   usePoseStream(pipeline, { isActive, onPose, onFailure });
+
+  // The orientation is kept as state because a change of camera does not report it again.
+  useEffect(() => {
+    if (previewOrientation) pipeline?.setPreviewOrientation(previewOrientation);
+  }, [pipeline, previewOrientation]);
 
   function handleError(error: CameraRuntimeError): void {
     // Android reports an error when it takes the camera from an app in the background.

@@ -31,24 +31,25 @@ interface PipelineListener {
 
 export interface PosePipeline {
   frameProcessor: ReadonlyFrameProcessor;
+  setPreviewOrientation(orientation: Orientation): void;
   /** Sets the pipeline's only listener, which is called on the JavaScript thread. */
   subscribe(listener: PipelineListener): Unsubscribe;
 }
 
 /**
  * Resizes each frame and runs the model on the camera thread, then estimates the pose and the next
- * crop on the JavaScript thread. `previewOrientation` is undefined until the camera reports one.
+ * crop on the JavaScript thread.
  */
 export function createPosePipeline(
   { model, resize }: PipelineResources,
   device: CameraDevice,
-  previewOrientation: Orientation | undefined,
 ): PosePipeline {
   const isAndroid = Platform.OS === 'android';
   const timestampUnitsPerMs = isAndroid ? 1e6 : 1;
-  // Android reports no preview orientation until the display changes.
-  const usesReportedRotation = isAndroid && previewOrientation === undefined;
-  const previewRotation = getPreviewRotation(isAndroid, device, previewOrientation ?? 'portrait');
+  // Null selects the frame's own rotation: Android reports no preview orientation until it changes.
+  const previewRotation = Worklets.createSharedValue(
+    isAndroid ? null : getPreviewRotation(isAndroid, device, 'portrait'),
+  );
 
   const boxedModel = NitroModules.box(model);
   const estimator = createPoseEstimator();
@@ -73,9 +74,7 @@ export function createPosePipeline(
   const frameProcessor = createFrameProcessor((frame) => {
     'worklet';
     try {
-      const rotation = usesReportedRotation
-        ? getReportedRotation(frame.orientation)
-        : previewRotation;
+      const rotation = previewRotation.value ?? getReportedRotation(frame.orientation);
       const plan = getResizePlan(nextCropRegion.value, frame, rotation);
       const pixels = resize(frame, {
         crop: plan.bufferCrop,
@@ -102,6 +101,9 @@ export function createPosePipeline(
 
   return {
     frameProcessor,
+    setPreviewOrientation(orientation) {
+      previewRotation.value = getPreviewRotation(isAndroid, device, orientation);
+    },
     subscribe(nextListener) {
       listener = nextListener;
       return () => {

@@ -47,6 +47,18 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       expect(measureInputError(preview, orientation)).toBeLessThan(1);
     });
 
+    it('after a switch from the other camera in landscape', async () => {
+      const otherFacing = facing === 'front' ? 'back' : 'front';
+      const preview = await renderPreview(
+        setUpPhone(platform),
+        { facing: otherFacing },
+        'clockwise',
+      );
+      preview.setProps({ facing });
+
+      expect(measureInputError(preview, 'clockwise')).toBeLessThan(1);
+    });
+
     it('when turned from one landscape to the other', async () => {
       const preview = await renderPreview(setUpPhone(platform), { facing }, 'clockwise');
       preview.rotatePhone('counterclockwise');
