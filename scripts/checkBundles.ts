@@ -2,13 +2,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  createTemporaryDirectory,
-  PROJECT_DIRECTORY,
-  reportCheck,
-  reportListCheck,
-  runExpo,
-} from './expoCli';
+import { reportCheck, reportListCheck } from './checkReport';
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const MODEL_PATH = path.join(PROJECT_DIRECTORY, 'assets/models/movenet-lightning.tflite');

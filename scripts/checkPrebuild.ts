@@ -2,13 +2,8 @@
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import {
-  createTemporaryDirectory,
-  PROJECT_DIRECTORY,
-  reportCheck,
-  reportListCheck,
-  runExpo,
-} from './expoCli';
+import { reportCheck, reportListCheck } from './checkReport';
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './expoCli';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'plugins', 'assets/images'];
 

@@ -1,3 +1,5 @@
+import './installNativeModules';
+
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
@@ -19,17 +21,6 @@ import { flushJsCalls } from './workletRuntime';
 import type { AthletePose } from '../../../dev/athlete/athletePose';
 import { drawAthlete } from '../../../dev/athlete/drawAthlete';
 import { createMemoryStorage } from '../memoryStorage';
-
-jest.mock('../../../assets/models/movenet-lightning.tflite', () => 1);
-jest.mock('expo-asset', () => jest.requireActual('./expoAsset'));
-jest.mock('react-native-nitro-modules', () => jest.requireActual('./nitroModules'));
-jest.mock('react-native-worklets-core', () => ({
-  Worklets: jest.requireActual('./workletRuntime').workletsApi,
-}));
-jest.mock('react-native-vision-camera', () => {
-  jest.requireActual('./nativeCamera').installNativeCamera();
-  return jest.requireActual('react-native-vision-camera');
-});
 
 /** Returns the app's camera service on a phone with two cameras and the permission granted. */
 export function setUpPhone(platform: PhonePlatform) {

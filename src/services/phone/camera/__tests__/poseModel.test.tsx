@@ -1,14 +1,10 @@
+import '../../../../../test/support/phone/installNativeModules';
+
 import { Platform } from 'react-native';
 
 import { createMemoryStorage } from '../../../../../test/support/memoryStorage';
 import { nativeTflite, resetNativeTflite } from '../../../../../test/support/phone/nitroModules';
 import { loadPoseModel } from '../poseModel';
-
-jest.mock('../../../../../assets/models/movenet-lightning.tflite', () => 1);
-jest.mock('expo-asset', () => jest.requireActual('../../../../../test/support/phone/expoAsset'));
-jest.mock('react-native-nitro-modules', () =>
-  jest.requireActual('../../../../../test/support/phone/nitroModules'),
-);
 
 function throwInterpreterError(): never {
   throw new Error('Failed to create TFLite interpreter!');
