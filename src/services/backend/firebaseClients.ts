@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { BackendError } from './backend';
@@ -36,6 +36,8 @@ export function initializeFirebase(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // Firestore logs an error for each request made offline, which is a normal state for this app.
+  setLogLevel('silent');
   const app = initializeApp(settings, appName);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -32,11 +32,12 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   let isStopped = false;
 
   function selectNextTask(): SyncTask | undefined {
-    const tasks = queue.listTasks();
-    const untriedTask = tasks.find((task) => !failedTaskIds.has(task.id));
-    if (untriedTask) return untriedTask;
-    const tasksById = new Map(tasks.map((task) => [task.id, task]));
-    return [...failedTaskIds].map((taskId) => tasksById.get(taskId)).find(Boolean);
+    const failedTasksById = new Map<string, SyncTask>();
+    for (const task of queue.iterateTasks()) {
+      if (!failedTaskIds.has(task.id)) return task;
+      failedTasksById.set(task.id, task);
+    }
+    return [...failedTaskIds].map((taskId) => failedTasksById.get(taskId)).find(Boolean);
   }
 
   async function runTask(task: SyncTask): Promise<void> {

@@ -94,16 +94,17 @@ export function createSyncQueue({
      * Deletions come first, because they free time spans and daily reps for uploads. Uploads are
      * newest first, so that a backlog does not delay today's boards.
      */
-    listTasks(): SyncTask[] {
-      const pendingSessions = sessionRepository
-        .listSessions(accountId)
-        .filter((session) => session.syncState === 'pending');
-      return [
-        ...(listGuestSessions().length > 0 ? [createAttachTask()] : []),
-        ...sessionRepository.listPendingDeletions(accountId).map(createDeletionTask),
-        ...pendingSessions.reverse().map(createUploadTask),
-        ...(isPullNeeded ? [createPullTask()] : []),
-      ];
+    *iterateTasks(): Generator<SyncTask> {
+      if (listGuestSessions().length > 0) yield createAttachTask();
+      for (const sessionId of sessionRepository.listPendingDeletions(accountId)) {
+        yield createDeletionTask(sessionId);
+      }
+      const sessions = sessionRepository.listSessions(accountId);
+      for (let index = sessions.length - 1; index >= 0; index -= 1) {
+        const session = sessions[index];
+        if (session?.syncState === 'pending') yield createUploadTask(session);
+      }
+      if (isPullNeeded) yield createPullTask();
     },
   };
 }

@@ -38,10 +38,12 @@ export interface AccountDependencies {
   services: Pick<DeviceServices, 'storage' | 'clock' | 'systemEvents'> & { backend: Backend };
   sessionRepository: SessionRepository;
   profileStore: ProfileStore;
+  /** Releases the account's other data on this phone. Called before the guest becomes active. */
+  onAccountDeleted?(accountId: string, options: { keepsLocalData: boolean }): void;
 }
 
 export function createAccountStore(
-  { services, sessionRepository, profileStore }: AccountDependencies,
+  { services, sessionRepository, profileStore, onAccountDeleted }: AccountDependencies,
   leaderboardQueries: LeaderboardQueries,
 ) {
   const { backend, storage, systemEvents } = services;
@@ -149,6 +151,7 @@ export function createAccountStore(
     }
     syncEngine?.stop();
     releaseSessions(sessionRepository, accountId, options);
+    onAccountDeleted?.(accountId, options);
     createSyncCursor(storage, accountId).remove();
     await signOut();
   }
