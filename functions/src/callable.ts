@@ -1,11 +1,4 @@
 import {
-  BACKEND_API,
-  type ApiErrorDetails,
-  type ApiRequest,
-  type ApiResponse,
-  type FunctionName,
-} from '@/domain/backendApi';
-import {
   HttpsError,
   onCall,
   type CallableOptions,
@@ -14,6 +7,13 @@ import {
 } from 'firebase-functions/https';
 import type { z } from 'zod';
 
+import {
+  BACKEND_API,
+  type ApiErrorDetails,
+  type ApiRequest,
+  type ApiResponse,
+  type FunctionName,
+} from '@/domain/backendApi';
 
 import { MAX_INSTANCES } from './settings';
 

@@ -1,8 +1,8 @@
+import type { CollectionReference, Query, Timestamp } from 'firebase-admin/firestore';
 
 import type { Board } from '@/domain/leaderboard/leaderboard';
 import type { Profile } from '@/domain/profile';
 import type { UploadedSession, Verdict } from '@/domain/sync/sessionUpload';
-import type { CollectionReference, Query, Timestamp } from 'firebase-admin/firestore';
 
 import { firestore } from './admin';
 

@@ -1,7 +1,7 @@
+import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
 import { BOARDS, TOTAL_BOARDS, type Board } from '@/domain/leaderboard/leaderboard';
 import { getPeriodEndMs, getPeriodKey } from '@/domain/leaderboard/periods';
-import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
 import { getEntries, type EntryDocument, type SessionDocument } from '../collections';
 

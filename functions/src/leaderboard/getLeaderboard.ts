@@ -1,7 +1,7 @@
+import type { Query } from 'firebase-admin/firestore';
 
 import { MAX_EXACT_RANK, rankEntries, TOP_ROW_COUNT } from '@/domain/leaderboard/leaderboard';
 import { getDisplayName } from '@/domain/profile';
-import type { Query } from 'firebase-admin/firestore';
 
 import { requireActiveProfile } from '../account/activeProfile';
 import { defineCallable, requireUid } from '../callable';

@@ -1,6 +1,6 @@
-import { getDisplayName } from '@/domain/profile';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
+import { getDisplayName } from '@/domain/profile';
 
 import { firestore } from '../admin';
 import { profiles, queryAthleteEntries } from '../collections';

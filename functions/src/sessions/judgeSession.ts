@@ -1,3 +1,4 @@
+import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 
 import {
   hasConsistentTiming,
@@ -5,7 +6,6 @@ import {
   MAX_DAILY_REPS,
 } from '@/domain/sync/plausibility';
 import type { UploadedSession, Verdict } from '@/domain/sync/sessionUpload';
-import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 
 import { querySyncedSessions, type SessionDocument } from '../collections';
 

@@ -1,6 +1,6 @@
-import { getDisplayName } from '@/domain/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { getDisplayName } from '@/domain/profile';
 
 import { requireActiveProfile } from '../account/activeProfile';
 import { getLastChangeRef, getSessions, profiles } from '../collections';

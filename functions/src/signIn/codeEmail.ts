@@ -1,6 +1,6 @@
-import { CODE_LIFETIME_MINUTES } from '@/domain/account/signInCode';
 import { createTransport } from 'nodemailer';
 
+import { CODE_LIFETIME_MINUTES } from '@/domain/account/signInCode';
 
 import { mailFrom, smtpUrl } from '../settings';
 

@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, CODE_LIFETIME_MS } from '@/domain/account/signInCode';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { CODE_LENGTH, CODE_LIFETIME_MS } from '@/domain/account/signInCode';
 
 import { createApiError, defineCallable } from '../callable';
 import { signInCodes } from '../collections';

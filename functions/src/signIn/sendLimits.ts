@@ -1,16 +1,15 @@
+import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+
 import {
   ADDRESS_SEND_LIMITS,
   CALLER_SEND_LIMITS,
-  CODE_LIFETIME_MS,
   getSendDelayMs,
   SEND_HISTORY_MS,
 } from '@/domain/account/signInCode';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
-
 
 import { firestore } from '../admin';
 import { createApiError } from '../callable';
-import { sendHistories } from '../collections';
+import { sendHistories, signInCodes } from '../collections';
 import { hashAddress, hashCaller } from './hashes';
 
 interface Send {
@@ -36,7 +35,8 @@ export function reserveSend({ email, callerNetwork, timeMs }: Send): Promise<voi
       getSendDelayMs(caller.sendTimesMs, CALLER_SEND_LIMITS, timeMs),
     );
     if (retryAfterMs > 0) {
-      const hasRecentCode = (address.sendTimesMs.at(-1) ?? 0) > timeMs - CODE_LIFETIME_MS;
+      const storedCode = (await transaction.get(signInCodes.doc(hashAddress(email)))).data();
+      const hasRecentCode = storedCode !== undefined && storedCode.expiresAt.toMillis() > timeMs;
       throw createApiError(
         { reason: hasRecentCode ? 'code-recently-sent' : 'too-many-codes', retryAfterMs },
         `Send limit reached; retry after ${retryAfterMs} ms`,
