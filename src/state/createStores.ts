@@ -19,10 +19,16 @@ export function createStores(services: AppServices) {
   const settingsStore = createSettingsStore(services.storage, dialogStore);
   const profileStore = createProfileStore(services);
   const historyStore = createHistoryStore({ services, sessionRepository, profileStore });
+  const draftStore = createDraftStore({
+    storage: services.storage,
+    sessionRepository,
+    profileStore,
+  });
   const { accountStore, leaderboardQueries } = createAccountStores({
     services,
     sessionRepository,
     profileStore,
+    onAccountDeleted: draftStore.getState().releaseDrafts,
   });
   startReminderScheduling({ services, settingsStore, historyStore });
 
@@ -34,7 +40,7 @@ export function createStores(services: AppServices) {
       account: accountStore,
       cameraPermission: createCameraPermissionStore(services),
       dialog: dialogStore,
-      drafts: createDraftStore({ storage: services.storage, sessionRepository, profileStore }),
+      drafts: draftStore,
       history: historyStore,
       profile: profileStore,
       settings: settingsStore,

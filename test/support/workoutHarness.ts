@@ -25,7 +25,11 @@ export function openDrafts(storage) {
 /** A workout on a manual clock, which records what it says and plays. */
 export function createWorkoutHarness(options = {}) {
   const storage = createMemoryStorage();
-  const time = { monotonicMs: 0, wallOffsetMs: START_WALL_TIME_MS };
+  const time = {
+    monotonicMs: 0,
+    wallOffsetMs: START_WALL_TIME_MS,
+    captureOffsetMs: CAPTURE_CLOCK_OFFSET_MS,
+  };
   const spokenTexts: string[] = [];
   const tones: string[] = [];
   const drafts = openDrafts(storage);
@@ -58,7 +62,7 @@ export function createWorkoutHarness(options = {}) {
       time.monotonicMs = frame.timestampMs;
       store
         .getState()
-        .processFrame({ ...frame, timestampMs: frame.timestampMs + CAPTURE_CLOCK_OFFSET_MS });
+        .processFrame({ ...frame, timestampMs: frame.timestampMs + time.captureOffsetMs });
     }
   }
 

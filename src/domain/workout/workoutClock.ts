@@ -15,20 +15,29 @@ export interface WorkoutClock {
 /** A capture timestamp further than this from its possible range belongs to a restarted clock. */
 const MAX_CAPTURE_SKEW_MS = 1000;
 
+/** Continues from a frame whose capture clock may have stopped or restarted since the last one. */
+export function resyncWorkoutClock(
+  clock: WorkoutClock | null,
+  captureTimeMs: number,
+  arrivalTimeMs: number,
+): WorkoutClock {
+  return { frameTimeMs: readWorkoutClock(clock, arrivalTimeMs), captureTimeMs, arrivalTimeMs };
+}
+
 /** Advances `clock` to a new frame. The first frame is at time 0. */
 export function advanceWorkoutClock(
   clock: WorkoutClock | null,
   captureTimeMs: number,
   arrivalTimeMs: number,
 ): WorkoutClock {
-  if (!clock) return { frameTimeMs: 0, captureTimeMs, arrivalTimeMs };
+  if (!clock) return resyncWorkoutClock(clock, captureTimeMs, arrivalTimeMs);
   const captureIntervalMs = captureTimeMs - clock.captureTimeMs;
   const arrivalIntervalMs = arrivalTimeMs - clock.arrivalTimeMs;
   const isContinuous =
     captureIntervalMs >= -MAX_CAPTURE_SKEW_MS &&
     captureIntervalMs <= arrivalIntervalMs + MAX_CAPTURE_SKEW_MS;
-  const intervalMs = isContinuous ? captureIntervalMs : arrivalIntervalMs;
-  return { frameTimeMs: clock.frameTimeMs + intervalMs, captureTimeMs, arrivalTimeMs };
+  if (!isContinuous) return resyncWorkoutClock(clock, captureTimeMs, arrivalTimeMs);
+  return { frameTimeMs: clock.frameTimeMs + captureIntervalMs, captureTimeMs, arrivalTimeMs };
 }
 
 export function readWorkoutClock(clock: WorkoutClock | null, monotonicTimeMs: number): number {

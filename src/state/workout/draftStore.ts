@@ -24,6 +24,8 @@ interface DraftState {
   /** Moves a draft into the active profile's history. Throws, and keeps the draft, when storage fails. */
   saveDraft(record: SessionRecord): void;
   removeDraft(sessionId: string): void;
+  /** A deleted account's drafts become the guest's, or are removed. */
+  releaseDrafts(accountId: string, options: { keepsLocalData: boolean }): void;
 }
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
@@ -68,6 +70,15 @@ export function createDraftStore({
         draftStorage.removeDraft(sessionId);
       } catch {
         // The next launch removes the draft if it was saved, and offers it again if it was not.
+      }
+    },
+    releaseDrafts(accountId, { keepsLocalData }) {
+      for (const { session, detail } of get().drafts) {
+        if (session.profileId !== accountId) continue;
+        get().removeDraft(session.id);
+        if (keepsLocalData) {
+          get().addDraft({ session: { ...session, profileId: GUEST_PROFILE_ID }, detail });
+        }
       }
     },
   }));

@@ -9,6 +9,7 @@ import type { SoundMode } from '@/domain/settings';
 import {
   advanceWorkoutClock,
   readWorkoutClock,
+  resyncWorkoutClock,
   type WorkoutClock,
 } from '@/domain/workout/workoutClock';
 import { reduceWorkout, type WorkoutAction } from '@/domain/workout/workoutMachine';
@@ -59,11 +60,9 @@ export function createWorkoutStore(options: WorkoutOptions) {
     cameraFailure: null,
     draftId: null,
     processFrame(frame) {
-      workoutClock = advanceWorkoutClock(
-        workoutClock,
-        frame.timestampMs,
-        clock.getMonotonicTimeMs(),
-      );
+      // Setup follows every pause and change of camera.
+      const updateClock = workout.phase === 'setup' ? resyncWorkoutClock : advanceWorkoutClock;
+      workoutClock = updateClock(workoutClock, frame.timestampMs, clock.getMonotonicTimeMs());
       dispatch({ type: 'frame', frame: { ...frame, timestampMs: workoutClock.frameTimeMs } });
       return workout.counter.elbowAngle;
     },

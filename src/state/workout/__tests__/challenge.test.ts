@@ -105,3 +105,15 @@ test.each([
     expect(workout.getView().leadOverBest).toBe(expectedLead);
   },
 );
+
+test('the countdown is whole when the camera’s clock stopped during a pause in setup', () => {
+  const workout = createWorkoutHarness(CHALLENGE);
+  workout.playMovements(holdPose(200));
+  workout.store.getState().handleBackground();
+  workout.advanceTime(300_000);
+  workout.time.captureOffsetMs -= 300_000;
+
+  workout.playMovements(holdPose(1100));
+
+  expect(workout.getView()).toMatchObject({ countdownSeconds: 3, challengeSeconds: 60 });
+});

@@ -106,3 +106,22 @@ test('a draft is not offered again when the app was killed in the middle of Save
 
   expect(readDraftsAfterRestart(storage)).toEqual([]);
 });
+
+test.each([
+  { keepsLocalData: true, expectedProfileIds: ['local'] },
+  { keepsLocalData: false, expectedProfileIds: [] },
+])(
+  'deleting an account with keepsLocalData $keepsLocalData leaves drafts of $expectedProfileIds',
+  ({ keepsLocalData, expectedProfileIds }) => {
+    const workout = startWorkout({ profileId: 'account-1' });
+    workout.playMovements(performReps(1));
+    workout.store.getState().endWorkout();
+
+    workout.draftStore.getState().releaseDrafts('account-1', { keepsLocalData });
+
+    const profileIds = readDraftsAfterRestart(workout.storage).map(
+      ({ session }) => session.profileId,
+    );
+    expect(profileIds).toEqual(expectedProfileIds);
+  },
+);
