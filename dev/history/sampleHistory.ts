@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import { toLocalDate } from '@/domain/history/dates';
 import {
   CHALLENGE_DURATION_MS,
@@ -6,7 +8,6 @@ import {
   type RepEvent,
   type SessionRecord,
 } from '@/domain/session';
-import moment from 'moment';
 
 const TRAINING_HOURS_LATEST_FIRST = [20, 18, 12, 7];
 const SESSION_PROBABILITY = 0.55;

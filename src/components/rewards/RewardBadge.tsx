@@ -13,7 +13,6 @@ import { fixedColors } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
-
 const CENTER = BADGE_VIEW_SIZE / 2;
 const FACE_TRANSFORM = `translate(${CENTER} ${CENTER}) scale(0.88) translate(${-CENTER} ${-CENTER})`;
 

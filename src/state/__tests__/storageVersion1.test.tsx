@@ -23,6 +23,7 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 
 const ACCOUNT_ID = 'account-1';
+const clock = { getWallTimeMs: () => Date.parse('2025-06-05T12:00Z') };
 
 let storage;
 
@@ -72,7 +73,7 @@ test('reads the settings', () => {
 });
 
 test('reads the account, and the guest profile after sign-out', () => {
-  const store = createProfileStore({ storage, clock: { getWallTimeMs: Date.now } });
+  const store = createProfileStore({ storage, clock });
   expect(store.getState()).toMatchObject(fixture['profile/account'].data);
 
   store.getState().clearAccount();
@@ -85,7 +86,7 @@ test('reads the sync cursor', () => {
 });
 
 test('reads a cached leaderboard', () => {
-  const query = createLeaderboardQueries({ storage }).getBoardQuery(ACCOUNT_ID, 'challenge');
+  const query = createLeaderboardQueries({ storage, clock }).getBoardQuery(ACCOUNT_ID, 'challenge');
   expect(query.initialData()).toMatchObject(fixture['leaderboard/account-1/challenge'].data);
 });
 
