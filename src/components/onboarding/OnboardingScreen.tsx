@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import { ListCard } from '../ui/Card';
 import { GradientCard } from '../ui/GradientCard';
 import { SwitchRow } from '../ui/ListRow';
 import { ScrollPage } from '../ui/Page';
+import { navigateBack } from '../ui/PageHeader';
 
 const CARDS = [
   {
@@ -39,10 +41,16 @@ const CARDS = [
 export function OnboardingScreen() {
   const styles = useStyles();
   const completeOnboarding = useCompleteOnboarding();
-  const [cardIndex, setCardIndex] = useState(0);
+  // Each card is an entry in the stack, so the platform's back gesture returns to the previous one.
+  const cardIndex = Number(useLocalSearchParams().card ?? 0);
   const [isAnonymous, setIsAnonymous] = useState(false);
   const { Illustration, title, message } = CARDS[cardIndex] ?? CARDS[0];
   const isLastCard = cardIndex === CARDS.length - 1;
+
+  async function handleNext() {
+    if (isLastCard) await completeOnboarding(isAnonymous);
+    else router.push({ pathname: '/onboarding', params: { card: cardIndex + 1 } });
+  }
 
   const footer = (
     <>
@@ -58,16 +66,14 @@ export function OnboardingScreen() {
             variant="secondary"
             size="large"
             style={styles.backButton}
-            onPress={() => setCardIndex(cardIndex - 1)}
+            onPress={navigateBack}
           />
         )}
         <Button
           label={isLastCard ? 'Continue' : 'Next'}
           size="large"
           style={styles.nextButton}
-          onPress={() =>
-            isLastCard ? completeOnboarding(isAnonymous) : setCardIndex(cardIndex + 1)
-          }
+          onPress={handleNext}
         />
       </View>
     </>
