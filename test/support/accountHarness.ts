@@ -32,6 +32,7 @@ export function createAccountHarness(backend: Backend, storage = createMemorySto
     services,
     sessionRepository,
     profileStore,
+    onAccountDeleted: () => {},
   });
   const getProfile = () => profileStore.getState().profile;
   const listSessions = () => sessionRepository.listSessions(getProfile().id);

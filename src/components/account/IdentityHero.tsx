@@ -38,7 +38,7 @@ export function IdentityHero() {
         </AppText>
         <AppText color="white" align="center">
           {isGuest
-            ? 'Sign in to pick a nickname, join the leaderboards and back up your workouts.'
+            ? 'Sign in to join the leaderboards and back up your workouts.'
             : `Joined ${moment(profile.createdAt).format('MMMM YYYY')}`}
         </AppText>
       </View>

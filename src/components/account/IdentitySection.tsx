@@ -1,3 +1,4 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '@/state/appContext';
@@ -7,7 +8,9 @@ import { AccountStatusBanner } from './AccountStatusBanner';
 import { AnonymousRow } from './AnonymousRow';
 import { IdentityHero } from './IdentityHero';
 import { NicknameForm } from './NicknameForm';
+import { openSignIn } from './SignInButton';
 import { ListCard } from '../ui/Card';
+import { ActionRow } from '../ui/ListRow';
 
 export function IdentitySection() {
   const status = useAppStore('account', (state) => state.status);
@@ -16,7 +19,16 @@ export function IdentitySection() {
       <IdentityHero />
       {status === 'guest' || status === 'signed-in' ? (
         <ListCard>
-          {status === 'signed-in' && <NicknameForm />}
+          {status === 'guest' ? (
+            <ActionRow
+              icon={AtSign}
+              title="Nickname"
+              subtitle="Sign in to choose one"
+              onPress={openSignIn}
+            />
+          ) : (
+            <NicknameForm />
+          )}
           <AnonymousRow />
         </ListCard>
       ) : (

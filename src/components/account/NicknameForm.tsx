@@ -29,6 +29,7 @@ export function NicknameForm() {
   });
 
   const { isDirty, isSubmitting } = formState;
+  const isSaved = savedNickname !== null && !isDirty;
   return (
     <View style={styles.form}>
       <FormTextField
@@ -36,7 +37,7 @@ export function NicknameForm() {
         name="nickname"
         label="Nickname"
         placeholder="Choose a nickname"
-        hint="3–20 letters, digits or _"
+        hint={isSaved ? 'This nickname is yours' : '3–20 letters, digits or _'}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -30,8 +30,8 @@ export function BoardList({ board, rows, isOffline, isRefreshing, onRefresh }: B
 
   function renderHeader(): ReactElement {
     if (!rows) return isOffline ? <UnavailableBoard onRetry={onRefresh} /> : <BoardSkeleton />;
-    if (rows.length === 0) return <EmptyBoard board={board} />;
     const resetTime = formatResetTime(board, clock.getWallTimeMs());
+    if (rows.length === 0) return <EmptyBoard board={board} resetTime={resetTime} />;
     return <Podium title={BOARD_TEXTS[board].podiumTitle} subtitle={resetTime} rows={rows} />;
   }
 

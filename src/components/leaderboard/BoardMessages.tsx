@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 
@@ -6,17 +7,19 @@ import type { Board } from '@/domain/leaderboard/leaderboard';
 
 import { BOARD_TEXTS } from './boardTexts';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { IconTile } from '../ui/IconTile';
 import { MessagePanel } from '../ui/MessagePanel';
 
-export function EmptyBoard({ board }: { board: Board }) {
+export function EmptyBoard({ board, resetTime }: { board: Board; resetTime: string | null }) {
   return (
     <MessagePanel
       illustration={<IconTile icon={Trophy} tone="warning" size={72} />}
       title="The top spot is open"
       message={BOARD_TEXTS[board].emptyMessage}
     >
-      <Button label="Choose a workout" variant="tonal" onPress={() => router.navigate('/')} />
+      <Button label="Choose a workout" onPress={() => router.navigate('/')} />
+      {resetTime !== null && <Chip icon={Clock} label={resetTime} />}
     </MessagePanel>
   );
 }
@@ -28,7 +31,7 @@ export function UnavailableBoard({ onRetry }: { onRetry: () => void }) {
       title="Can’t load this board"
       message="Check your connection. Your sets are safe, and they’re posted when you’re back online."
     >
-      <Button label="Try again" variant="tonal" onPress={onRetry} />
+      <Button label="Try again" variant="secondary" onPress={onRetry} />
     </MessagePanel>
   );
 }

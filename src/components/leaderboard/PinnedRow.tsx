@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '@/domain/format';
-import { describeRow, formatGap, formatRank } from '@/domain/leaderboard/labels';
+import { addWordBreaks, describeRow, formatGap, formatRank } from '@/domain/leaderboard/labels';
 import type { Board, Leaderboard } from '@/domain/leaderboard/leaderboard';
 import { useDisplayName } from '@/state/account/useDisplayName';
 import { fixedColors, gradients, radii, shadows, spacing } from '@/theme/tokens';
@@ -34,8 +34,8 @@ export function PinnedRow({ board, leaderboard: { rows, ownRow } }: PinnedRowPro
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="label" color="white" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {displayName}
+        <AppText variant="label" color="white" maxFontSizeMultiplier={1.4}>
+          {addWordBreaks(displayName)}
         </AppText>
         <AppText variant="caption" color="white" maxFontSizeMultiplier={1.4}>
           {caption}

@@ -2,7 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '@/domain/format';
-import { describeRow } from '@/domain/leaderboard/labels';
+import { addWordBreaks, describeRow } from '@/domain/leaderboard/labels';
 import type { LeaderboardRow } from '@/domain/leaderboard/leaderboard';
 import { MEDAL_COLORS } from '@/theme/medals';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
@@ -50,7 +50,7 @@ function AthleteColumn({ row }: { row: LeaderboardRow }) {
         />
       </View>
       <AppText variant="caption" color="white" align="center" maxFontSizeMultiplier={1.4}>
-        {row.displayName}
+        {addWordBreaks(row.displayName)}
       </AppText>
       <AppText variant="button" color="white" align="center" maxFontSizeMultiplier={1.2}>
         {formatInteger(row.value)}

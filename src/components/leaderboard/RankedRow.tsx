@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatInteger } from '@/domain/format';
-import { describeRow } from '@/domain/leaderboard/labels';
+import { addWordBreaks, describeRow } from '@/domain/leaderboard/labels';
 import type { LeaderboardRow } from '@/domain/leaderboard/leaderboard';
 import { isAnonLabel } from '@/domain/profile';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
@@ -48,7 +48,7 @@ export const RankedRow = memo(function RankedRow({ row, isFirst, isLast }: Ranke
         color={row.isMe ? 'white' : tone.foreground}
         backgroundColor={row.isMe ? fixedColors.brand : colors[tone.background]}
       />
-      <AppText style={styles.name}>{row.displayName}</AppText>
+      <AppText style={styles.name}>{addWordBreaks(row.displayName)}</AppText>
       <AppText variant="label">{formatInteger(row.value)}</AppText>
     </View>
   );
@@ -75,5 +75,5 @@ const useStyles = createStyles((colors) => ({
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   ownRow: { backgroundColor: colors.primarySoft },
   rank: { minWidth: spacing.xxl },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

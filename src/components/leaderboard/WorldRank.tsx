@@ -9,6 +9,7 @@ import { formatRank } from '@/domain/leaderboard/labels';
 import { useWorldRank, type WorldRankState } from '@/state/leaderboard/useWorldRank';
 import { useColors } from '@/theme/useColors';
 
+import { openSignIn } from '../account/SignInButton';
 import { ListCard } from '../ui/Card';
 import { ActionRow, ListRow } from '../ui/ListRow';
 
@@ -35,7 +36,7 @@ function WorldRankRow({ state }: { state: WorldRankState }) {
           icon={Globe}
           title="See your world rank"
           subtitle="Sign in to post this challenge"
-          onPress={() => router.navigate('/sign-in')}
+          onPress={openSignIn}
         />
       );
     case 'waiting':

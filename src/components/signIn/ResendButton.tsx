@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { RESEND_COOLDOWN_MS } from '@/domain/account/signInCode';
 import { formatDuration } from '@/domain/format';
 import { useAppStore, useServices } from '@/state/appContext';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 const TICK_INTERVAL_MS = 1000;
@@ -56,16 +59,26 @@ export function ResendButton({ email, initialCooldownMs, onSent, onError }: Rese
     }
   }
 
+  if (remainingMs > 0) {
+    return (
+      <View style={styles.countdown}>
+        <AppText color="textMuted" align="center">
+          Send a new code in {formatDuration(remainingMs)}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Button
-      label={
-        remainingMs > 0 ? `Send a new code in ${formatDuration(remainingMs)}` : 'Send a new code'
-      }
+      label="Send a new code"
       variant="text"
       size="small"
-      isDisabled={remainingMs > 0}
       isLoading={isSending}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+});

@@ -8,6 +8,11 @@ export function formatRank(rank: number): string {
   return rank > MAX_EXACT_RANK ? `${formatInteger(MAX_EXACT_RANK)}+` : formatInteger(rank);
 }
 
+/** Adds a zero-width space after each underscore, so that a long nickname wraps between words. */
+export function addWordBreaks(displayName: string): string {
+  return displayName.replace(/_/g, '_\u200B');
+}
+
 /** Periods are UTC, so the reset is given in the phone's own time zone. */
 export function formatResetTime(board: Board, nowMs: number): string | null {
   const periodEndMs = getPeriodEndMs(board, nowMs);

@@ -39,7 +39,7 @@ export interface AccountDependencies {
   sessionRepository: SessionRepository;
   profileStore: ProfileStore;
   /** Releases the account's other data on this phone. Called before the guest becomes active. */
-  onAccountDeleted?(accountId: string, options: { keepsLocalData: boolean }): void;
+  onAccountDeleted(accountId: string, options: { keepsLocalData: boolean }): void;
 }
 
 export function createAccountStore(
@@ -151,7 +151,7 @@ export function createAccountStore(
     }
     syncEngine?.stop();
     releaseSessions(sessionRepository, accountId, options);
-    onAccountDeleted?.(accountId, options);
+    onAccountDeleted(accountId, options);
     createSyncCursor(storage, accountId).remove();
     await signOut();
   }

@@ -15,7 +15,7 @@ export function getErrorMessage(error: unknown): string {
     'code-recently-sent': `Use the last code we sent, or ask for another in ${waitTime}.`,
     'too-many-codes': `Too many codes were requested. Try again in ${waitTime}.`,
     'mail-failed': 'We couldn’t send the e-mail. Check the address and try again.',
-    'wrong-code': 'That code isn’t right. Check the latest e-mail.',
+    'wrong-code': 'That code isn’t right. Try again.',
     'code-expired': 'That code has expired. Send a new one.',
     'too-many-attempts': 'Too many wrong tries. Send a new code.',
     'nickname-taken': 'Nickname taken',
