@@ -15,11 +15,3 @@ export const FUNCTION_SECRETS = {
   SMTP_URL: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
   CODE_SECRET: 'local-development-only',
 };
-
-/** Points the Admin SDK of a script or a test at the emulators. */
-export const ADMIN_ENVIRONMENT = {
-  GCLOUD_PROJECT: EMULATOR_SETTINGS.projectId,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
-  METADATA_SERVER_DETECTION: 'none',
-};

@@ -23,12 +23,16 @@ export async function runCommand(
   return child.exitCode ?? INTERRUPTED_EXIT_CODE;
 }
 
+export function formatError(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 /** Sets the exit code that `main` resolves to, or prints its error without a stack trace. */
 export async function runMain(main: () => Promise<number>): Promise<void> {
   try {
     process.exitCode = await main();
   } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(formatError(error));
     process.exitCode = 1;
   }
 }
