@@ -24,7 +24,7 @@ function createStorageScript(entries: ReadonlyMap<string, string>): string {
 /** Creates a phone-sized page that serves the exported browser app on the given stored entries. */
 export async function createBenchmarkPage(browser: Browser, entries: ReadonlyMap<string, string>) {
   const page = await browser.newPage({
-    baseURL: 'https://upcount.test',
+    baseURL: 'http://127.0.0.1',
     viewport: { width: 390, height: 844 },
   });
   await page.route('**/*', (route) => {

@@ -87,6 +87,16 @@ test('the reps of a killed app can be saved at the next launch', async ({ app })
   await app.expectMetric('Reps today', '4');
 });
 
+test('going back during a free workout keeps its reps', async ({ app, page }) => {
+  await app.open();
+  await startFreeWorkout(app);
+  await playMovements(app, [performReps(4)]);
+
+  await page.goBack();
+
+  await expect(app.getText('4 reps not saved yet')).toBeVisible();
+});
+
 test('the screen stays awake for 64 s without a touch', async ({ app }) => {
   await app.open();
   await startFreeWorkout(app);

@@ -1,4 +1,5 @@
 // The whole app on its native components and the phone's services, with the real pose model.
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
 
@@ -102,6 +103,17 @@ it('takes a guest from onboarding to a counted, spoken and saved set', async () 
 
   expect(Speech.speak).toHaveBeenCalledWith('2', expect.anything());
   expect(screen.getByLabelText('Reps today: 2')).toBeOnTheScreen();
+});
+
+it('opens Summary when the back button is pressed during a free workout', async () => {
+  await launchApp();
+  nativeTflite.invoke.mockImplementation(model.run);
+  await pressButton('Free workout');
+  performSet(1);
+
+  await act(async () => router.back());
+
+  expect(screen.getByLabelText('Reps: 1')).toBeOnTheScreen();
 });
 
 it('renders every tab with a saved session', async () => {
