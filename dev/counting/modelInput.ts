@@ -5,40 +5,56 @@ export interface RgbaImage extends ImageSize {
   data: Uint8Array | Uint8ClampedArray;
 }
 
+interface FilterTap {
+  index: number;
+  weight: number;
+}
+
+/** For each output pixel along one axis, the source pixels that it covers and the share of each. */
+function getFilterTaps(cropStart: number, cropSize: number, imageLength: number): FilterTap[][] {
+  const step = cropSize / MODEL_INPUT_SIZE;
+  const filterWidth = Math.max(1, step);
+  return Array.from({ length: MODEL_INPUT_SIZE }, (_, outputIndex) => {
+    const start = cropStart + (outputIndex + 0.5) * step - filterWidth / 2;
+    const end = start + filterWidth;
+    const taps: FilterTap[] = [];
+    for (let index = Math.max(0, Math.floor(start)); index < Math.min(imageLength, end); index++) {
+      const coverage = Math.min(end, index + 1) - Math.max(start, index);
+      taps.push({ index, weight: coverage / filterWidth });
+    }
+    return taps;
+  });
+}
+
 /**
- * Crops and resizes `image` to the model's RGB input with bilinear sampling, padded with black.
+ * Crops and resizes `image` to the model's RGB input with a box filter, padded with black.
  * On the phone, native code does this.
  */
 export function createModelInput(
   { data, width, height }: RgbaImage,
   cropRegion: CropRegion,
 ): Uint8Array<ArrayBuffer> {
-  const input = new Uint8Array(MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * 3);
-  const step = cropRegion.size / MODEL_INPUT_SIZE;
-  for (let row = 0; row < MODEL_INPUT_SIZE; row++) {
-    const y = cropRegion.y + (row + 0.5) * step - 0.5;
-    if (y < 0 || y > height - 1) continue;
-    const topOffset = Math.floor(y) * width * 4;
-    const bottomOffset = Math.ceil(y) * width * 4;
-    const yWeight = y - Math.floor(y);
-    for (let column = 0; column < MODEL_INPUT_SIZE; column++) {
-      const x = cropRegion.x + (column + 0.5) * step - 0.5;
-      if (x < 0 || x > width - 1) continue;
-      const left = Math.floor(x) * 4;
-      const right = Math.ceil(x) * 4;
-      const xWeight = x - Math.floor(x);
-      for (let channel = 0; channel < 3; channel++) {
-        const top =
-          data[topOffset + left + channel]! * (1 - xWeight) +
-          data[topOffset + right + channel]! * xWeight;
-        const bottom =
-          data[bottomOffset + left + channel]! * (1 - xWeight) +
-          data[bottomOffset + right + channel]! * xWeight;
-        input[(row * MODEL_INPUT_SIZE + column) * 3 + channel] = Math.round(
-          top * (1 - yWeight) + bottom * yWeight,
-        );
+  const input = new Uint8ClampedArray(MODEL_INPUT_SIZE * MODEL_INPUT_SIZE * 3);
+  const tapsByColumn = getFilterTaps(cropRegion.x, cropRegion.size, width);
+  let inputOffset = 0;
+  for (const rowTaps of getFilterTaps(cropRegion.y, cropRegion.size, height)) {
+    for (const columnTaps of tapsByColumn) {
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      for (const row of rowTaps) {
+        for (const column of columnTaps) {
+          const offset = (row.index * width + column.index) * 4;
+          const weight = row.weight * column.weight;
+          red += weight * data[offset]!;
+          green += weight * data[offset + 1]!;
+          blue += weight * data[offset + 2]!;
+        }
       }
+      input[inputOffset++] = red;
+      input[inputOffset++] = green;
+      input[inputOffset++] = blue;
     }
   }
-  return input;
+  return new Uint8Array(input.buffer);
 }

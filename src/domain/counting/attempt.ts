@@ -2,8 +2,8 @@ import type { RefusalReason } from '../session';
 import { roundMeasurement } from './geometry';
 import { isArmSupporting, type Posture } from './posture';
 import {
+  DOWN_ELBOW_ANGLE,
   MAX_BODY_LINE_DEVIATION,
-  MAX_KNEE_BEND,
   MAX_WRIST_SHIFT,
   MIN_SHOULDER_DESCENT,
 } from './thresholds';
@@ -28,23 +28,21 @@ export interface Attempt {
   minElbowAngle: number;
   startPosture: Posture;
   lastPosture: Posture;
-  shoulderY: Range;
+  lowestShoulderY: number;
   hipSag: Range;
-  kneeBend: Range;
   wristX: Range;
   wristY: Range;
 }
 
-export function startAttempt(posture: Posture, elbowAngle: number, timestampMs: number): Attempt {
+export function startAttempt(posture: Posture, timestampMs: number): Attempt {
   return {
     tStartMs: timestampMs,
     tDownMs: null,
-    minElbowAngle: elbowAngle,
+    minElbowAngle: posture.elbowAngle,
     startPosture: posture,
     lastPosture: posture,
-    shoulderY: { min: posture.shoulder.y, max: posture.shoulder.y },
+    lowestShoulderY: posture.shoulder.y,
     hipSag: EMPTY_RANGE,
-    kneeBend: EMPTY_RANGE,
     wristX: EMPTY_RANGE,
     wristY: EMPTY_RANGE,
   };
@@ -59,15 +57,15 @@ function extendRange(range: Range, previous: number | null, current: number | nu
   };
 }
 
-export function extendAttempt(attempt: Attempt, posture: Posture, elbowAngle: number): Attempt {
+export function extendAttempt(attempt: Attempt, posture: Posture, timestampMs: number): Attempt {
   const previous = attempt.lastPosture;
   return {
     ...attempt,
-    minElbowAngle: Math.min(attempt.minElbowAngle, elbowAngle),
+    tDownMs: attempt.tDownMs ?? (posture.elbowAngle <= DOWN_ELBOW_ANGLE ? timestampMs : null),
+    minElbowAngle: Math.min(attempt.minElbowAngle, posture.elbowAngle),
     lastPosture: posture,
-    shoulderY: extendRange(attempt.shoulderY, previous.shoulder.y, posture.shoulder.y),
+    lowestShoulderY: Math.max(attempt.lowestShoulderY, posture.shoulder.y),
     hipSag: extendRange(attempt.hipSag, previous.hipSag, posture.hipSag),
-    kneeBend: extendRange(attempt.kneeBend, previous.kneeBend, posture.kneeBend),
     wristX: extendRange(attempt.wristX, previous.wrist.x, posture.wrist.x),
     wristY: extendRange(attempt.wristY, previous.wrist.y, posture.wrist.y),
   };
@@ -83,7 +81,8 @@ export function getBodyLineDeviation({ hipSag }: Attempt): number {
 
 /** False for other movements that bend the elbow, which are neither counted nor refused. */
 export function isPushUpMovement(attempt: Attempt): boolean {
-  const shoulderDescent = getExtent(attempt.shoulderY) / attempt.startPosture.armLength;
+  const shoulderDescent =
+    (attempt.lowestShoulderY - attempt.startPosture.shoulder.y) / attempt.startPosture.armLength;
   const minDescent = attempt.tDownMs === null ? MIN_ATTEMPT_SHOULDER_DESCENT : MIN_SHOULDER_DESCENT;
   return (
     isArmSupporting(attempt.startPosture) &&
@@ -93,10 +92,10 @@ export function isPushUpMovement(attempt: Attempt): boolean {
 }
 
 export function findFormFault(attempt: Attempt): RefusalReason | null {
-  const { hipSag, kneeBend, wristX, wristY } = attempt;
+  const { startPosture, lastPosture, hipSag, wristX, wristY } = attempt;
   if (hipSag === EMPTY_RANGE) return 'out-of-view';
   // Kneeling also bends the shoulder–hip–ankle line, so it is checked first.
-  if (roundMeasurement(kneeBend.max) > MAX_KNEE_BEND) return 'knees-down';
+  if (startPosture.hasKneeFault || lastPosture.hasKneeFault) return 'knees-down';
   if (getBodyLineDeviation(attempt) > MAX_BODY_LINE_DEVIATION) {
     return hipSag.max >= -hipSag.min ? 'hips-low' : 'hips-high';
   }

@@ -10,16 +10,11 @@ import {
 } from './attempt';
 import { type ElbowMotion, stepElbowMotion } from './elbowMotion';
 import { roundMeasurement } from './geometry';
-import { measurePosture, type Posture } from './posture';
-import {
-  DOWN_ELBOW_ANGLE,
-  ELBOW_SMOOTHING_FRAME_COUNT,
-  TRACKING_TIMEOUT_MS,
-  UP_ELBOW_ANGLE,
-} from './thresholds';
+import { measurePosture, type Posture, smoothPosture } from './posture';
+import { ELBOW_SMOOTHING_FRAME_COUNT, TRACKING_TIMEOUT_MS, UP_ELBOW_ANGLE } from './thresholds';
 
 /** A dip that stays above this angle is a shift of weight, not an attempt that was too shallow. */
-const MAX_ATTEMPT_ELBOW_ANGLE = 135;
+const MAX_ATTEMPT_ELBOW_ANGLE = 145;
 
 const MOTION_AT_TOP: ElbowMotion = { direction: 'bending', extremeAngle: UP_ELBOW_ANGLE };
 
@@ -50,11 +45,11 @@ export interface CounterState {
   /** The smoothing window, oldest first. */
   recentPostures: readonly Posture[];
   motion: ElbowMotion;
-  /** Null while `position` is `idle`. */
+  /** Null while the athlete is upright or lost. */
   attempt: Attempt | null;
 }
 
-interface CounterStep {
+export interface CounterStep {
   state: CounterState;
   event: CounterEvent | null;
 }
@@ -94,41 +89,41 @@ export function stepCounter(state: CounterState, frame: PoseFrame): CounterStep 
   return posture === null ? { state, event: null } : stepPosture(state, posture, timestampMs);
 }
 
-function stepPosture(state: CounterState, posture: Posture, timestampMs: number): CounterStep {
-  const recentPostures = [...state.recentPostures, posture].slice(-ELBOW_SMOOTHING_FRAME_COUNT);
-  const angleSum = recentPostures.reduce((sum, recent) => sum + recent.elbowAngle, 0);
-  const elbowAngle = roundMeasurement(angleSum / recentPostures.length);
-  const tracked = {
-    ...state,
-    side: posture.side,
-    elbowAngle,
-    lastSeenMs: timestampMs,
-    recentPostures,
-  };
+function stepPosture(state: CounterState, measured: Posture, timestampMs: number): CounterStep {
+  const recentPostures = [...state.recentPostures, measured].slice(-ELBOW_SMOOTHING_FRAME_COUNT);
+  const posture = smoothPosture(measured, recentPostures);
+  const { side, elbowAngle } = posture;
+  const tracked = { ...state, side, elbowAngle, lastSeenMs: timestampMs, recentPostures };
 
-  if (!recentPostures.some((recent) => recent.isLevel)) {
+  if (!posture.isLevel)
     return { state: { ...tracked, position: 'idle', attempt: null }, event: null };
-  }
 
-  const attempt = state.attempt && extendAttempt(state.attempt, posture, elbowAngle);
+  const isIdle = state.position === 'idle';
+  const nextAttempt = startAttempt(posture, timestampMs);
+  const attempt = state.attempt ? extendAttempt(state.attempt, posture, timestampMs) : nextAttempt;
   if (elbowAngle >= UP_ELBOW_ANGLE) {
-    const nextAttempt = startAttempt(posture, elbowAngle, timestampMs);
     return {
       state: { ...tracked, position: 'up', motion: MOTION_AT_TOP, attempt: nextAttempt },
-      event: attempt && judgeAttempt(attempt, timestampMs),
+      event: isIdle ? null : judgeAttempt(attempt, timestampMs),
     };
   }
-  if (attempt === null) return { state: tracked, event: null };
 
-  const tDownMs = attempt.tDownMs ?? (elbowAngle <= DOWN_ELBOW_ANGLE ? timestampMs : null);
-  const position = tDownMs === null ? 'up' : 'down';
   const motion = stepElbowMotion(state.motion, elbowAngle);
   const hasReversedBelowTop =
     state.motion.direction === 'extending' && motion.direction === 'bending';
-  const reason = state.position === 'down' ? 'arms-not-straightened' : 'too-shallow';
+  const hasReachedDown = attempt.tDownMs !== null;
+  const reason = hasReachedDown ? 'arms-not-straightened' : 'too-shallow';
+  const event = hasReversedBelowTop ? refuseAttempt(attempt, reason, timestampMs) : null;
+  if (isIdle) {
+    // Nothing counts before the first Up, but an athlete who never reaches it is told why.
+    return {
+      state: { ...tracked, motion, attempt: hasReversedBelowTop ? nextAttempt : attempt },
+      event: hasReachedDown ? event : null,
+    };
+  }
   return {
-    state: { ...tracked, position, motion, attempt: { ...attempt, tDownMs } },
-    event: hasReversedBelowTop ? refuseAttempt(attempt, reason, timestampMs) : null,
+    state: { ...tracked, position: hasReachedDown ? 'down' : 'up', motion, attempt },
+    event,
   };
 }
 
@@ -142,6 +137,8 @@ function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
   if (minElbowAngle > MAX_ATTEMPT_ELBOW_ANGLE || !isPushUpMovement(attempt)) return null;
 
   const formFault = findFormFault(attempt);
+  // Raising the hips with nearly straight arms is a rest.
+  if (formFault === 'hips-high' && tDownMs === null) return null;
   if (formFault !== null) return { type: 'refused', tMs: tUpMs, reason: formFault };
   if (tDownMs === null) return { type: 'refused', tMs: tUpMs, reason: 'too-shallow' };
   if (roundMeasurement(tUpMs - tStartMs) < MIN_REP_DURATION_MS)

@@ -1,7 +1,21 @@
 import type { BodySide, Joint, PoseFrame, SideJoints } from '../pose';
 import type { PushUpVariant } from '../session';
-import { getDistance, getIncline, getInteriorAngle, getTurnAngle, type Point } from './geometry';
-import { MAX_BODY_INCLINE, MIN_JOINT_CONFIDENCE, MIN_SIDE_CONFIDENCE } from './thresholds';
+import {
+  getDistance,
+  getHeightAboveLine,
+  getIncline,
+  getInteriorAngle,
+  getTurnAngle,
+  type Point,
+  roundMeasurement,
+} from './geometry';
+import {
+  MAX_BODY_INCLINE,
+  MIN_JOINT_CONFIDENCE,
+  MIN_KNEE_CLEARANCE,
+  MIN_KNEELING_BEND,
+  MIN_SIDE_CONFIDENCE,
+} from './thresholds';
 
 /** Measurements of one frame. Angles are in degrees; positions and lengths in frame widths. */
 export interface Posture {
@@ -9,8 +23,8 @@ export interface Posture {
   elbowAngle: number;
   /** Positive when the hips sag and negative when they pike. Null when the leg is not visible. */
   hipSag: number | null;
-  /** Positive toward the floor. Null when the leg is not visible or the variant is `knee`. */
-  kneeBend: number | null;
+  /** Meaningful only while the arms are straight. Always false in the `knee` variant. */
+  hasKneeFault: boolean;
   /** Whether the body is nearer level than upright. */
   isLevel: boolean;
   shoulder: Point;
@@ -60,19 +74,22 @@ export function measurePosture(frame: PoseFrame, variant: PushUpVariant): Postur
 
   // A joint that drops toward the floor turns the head-to-foot path clockwise if the head is at right.
   const floorwardSign = shoulder.x > hip.x ? 1 : -1;
+  const armLength = upperArmLength + forearmLength;
   const pivot = variant === 'knee' ? knee : ankle;
   return {
     side,
     elbowAngle: getInteriorAngle(shoulder, elbow, wrist),
     hipSag: pivot && floorwardSign * getTurnAngle(shoulder, hip, pivot),
-    kneeBend:
-      variant === 'standard' && knee && ankle
-        ? floorwardSign * getTurnAngle(hip, knee, ankle)
-        : null,
+    hasKneeFault:
+      variant === 'standard' &&
+      knee !== null &&
+      ankle !== null &&
+      floorwardSign * getTurnAngle(hip, knee, ankle) >= MIN_KNEELING_BEND &&
+      getHeightAboveLine(knee, wrist, ankle) < MIN_KNEE_CLEARANCE * armLength,
     isLevel: getIncline(shoulder, ankle ?? knee ?? hip) <= MAX_BODY_INCLINE,
     shoulder,
     wrist,
-    armLength: upperArmLength + forearmLength,
+    armLength,
   };
 }
 
@@ -83,4 +100,17 @@ function isValidLength(length: number): boolean {
 /** Whether the arm points more down than sideways, as it does when it bears the body's weight. */
 export function isArmSupporting({ shoulder, wrist }: Pick<Posture, 'shoulder' | 'wrist'>): boolean {
   return wrist.y - shoulder.y > Math.abs(wrist.x - shoulder.x);
+}
+
+/** Smooths `latest` over `window`, which includes it: numbers by their mean, flags by majority. */
+export function smoothPosture(latest: Posture, window: readonly Posture[]): Posture {
+  const getMean = (select: (posture: Posture) => number | boolean) =>
+    window.reduce((sum, posture) => sum + Number(select(posture)), 0) / window.length;
+  return {
+    ...latest,
+    elbowAngle: roundMeasurement(getMean((posture) => posture.elbowAngle)),
+    hasKneeFault: getMean((posture) => posture.hasKneeFault) > 0.5,
+    isLevel: getMean((posture) => posture.isLevel) >= 0.5,
+    shoulder: { x: latest.shoulder.x, y: getMean((posture) => posture.shoulder.y) },
+  };
 }

@@ -8,7 +8,7 @@ import {
   type Posture,
   toSquareUnits,
 } from './posture';
-import { MAX_BODY_LINE_DEVIATION, MAX_KNEE_BEND, TRACKING_TIMEOUT_MS } from './thresholds';
+import { MAX_BODY_LINE_DEVIATION, TRACKING_TIMEOUT_MS } from './thresholds';
 
 const READY_HOLD_MS = 1000;
 /** A new observation must last this long to replace the current one, so the status never flickers. */
@@ -81,7 +81,7 @@ function observeFrame(frame: PoseFrame, variant: PushUpVariant): Observation {
   const joints = frame[posture.side];
   if (!REQUIRED_JOINTS[variant].every((name) => isInsideFrame(joints[name]))) return 'step-back';
   if (!isSideOn(frame, posture.side)) return 'turn-sideways';
-  if (posture.kneeBend !== null && posture.kneeBend > MAX_KNEE_BEND) {
+  if (posture.hasKneeFault) {
     return isPlank(measurePosture(frame, 'knee')) ? 'knee-plank' : 'get-into-plank';
   }
   return isPlank(posture) ? 'plank' : 'get-into-plank';
