@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+export const CLIP_GROUPS = ['side', 'diagonal', 'shallow', 'other'] as const;
+
 const attemptLabelSchema = z.object({
   /** Seconds from the start of the clip to the attempt's lowest point. */
   t: z.number(),
@@ -11,7 +13,7 @@ const attemptLabelSchema = z.object({
 
 const clipLabelSchema = z.object({
   file: z.string(),
-  group: z.enum(['side', 'diagonal', 'shallow', 'other']),
+  group: z.enum(CLIP_GROUPS),
   attempts: z.array(attemptLabelSchema).transform((attempts) => attempts.sort((a, b) => a.t - b.t)),
 });
 

@@ -23,6 +23,10 @@ export function getEventTime(event: CounterEvent): number {
   return event.type === 'rep' ? event.tUpMs : event.tMs;
 }
 
+export function getEventName(event: CounterEvent): RefusalReason | 'rep' {
+  return event.type === 'rep' ? 'rep' : event.reason;
+}
+
 /** An event belongs to the last attempt whose lowest point is at most 5 s before it. */
 function findAttempt(
   attempts: readonly AttemptLabel[],
@@ -41,7 +45,7 @@ function scoreAttempt(
 ): Outcome[] {
   const reps = events.filter((event) => event.type === 'rep');
   const refusals = events.filter((event) => event.type === 'refused');
-  const eventNames = events.map((event) => (event.type === 'rep' ? 'rep' : event.reason));
+  const eventNames = events.map(getEventName);
   const detail = `labelled ${attempt?.verdict ?? 'no attempt'}, got ${eventNames.join(', ') || 'nothing'}`;
   const outcomes: Outcome[] = [];
   const addOutcome = (kind: Outcome['kind'], tMs: number) => outcomes.push({ kind, tMs, detail });

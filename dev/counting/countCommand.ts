@@ -4,10 +4,11 @@ import { parseArgs } from 'node:util';
 import type { CounterEvent } from '@/domain/counting/counter';
 import type { RefusedAttempt, RepEvent } from '@/domain/session';
 
-import { getErrorMessage, reportFailure, resolveArgumentPath, runCommand } from './commandLine';
+import { resolveArgumentPath } from './argumentPath';
 import { estimatePoses } from './estimatePoses';
 import { collectCounterEvents } from './replayFrames';
 import { readVideoFrames, type VideoFrame } from './videoFrames';
+import { formatError, runMain } from '../scripts/processLifecycle';
 
 const USAGE = 'Usage: npm run --silent count -- [--json] VIDEO...';
 const PROGRESS_INTERVAL_FRAME_COUNT = 300;
@@ -61,21 +62,27 @@ async function* readFramesWithProgress(file: string): AsyncGenerator<VideoFrame>
   }
 }
 
-runCommand(async () => {
+void runMain(async () => {
   const { values, positionals: files } = parseArgs({
     options: { json: { type: 'boolean' }, help: { type: 'boolean' } },
     allowPositionals: true,
   });
-  if (values.help) return console.log(USAGE);
+  if (values.help) {
+    console.log(USAGE);
+    return 0;
+  }
   if (files.length === 0) throw new Error(USAGE);
 
+  let exitCode = 0;
   for (const file of files) {
     try {
       const frames = await estimatePoses(readFramesWithProgress(file));
       const report = createReport(file, collectCounterEvents(frames));
       console.log(values.json ? JSON.stringify(report) : formatReport(report));
     } catch (error) {
-      reportFailure(`${file}: ${getErrorMessage(error)}`);
+      console.error(`${file}: ${formatError(error)}`);
+      exitCode = 1;
     }
   }
+  return exitCode;
 });
