@@ -42,6 +42,11 @@ async function* parseFrameHeaders(
   }
 }
 
+function describeFailure(ffmpegMessage: string | undefined): string {
+  const hasNoVideo = ffmpegMessage === undefined || ffmpegMessage.includes('matches no streams');
+  return hasNoVideo ? 'The file has no video frames' : ffmpegMessage;
+}
+
 /** Returns a function that reads exactly `byteCount` bytes, or null if the stream ends first. */
 function createByteReader(stream: Readable): (byteCount: number) => Promise<Buffer | null> {
   const chunks: AsyncIterator<Buffer> = stream[Symbol.asyncIterator]();
@@ -92,7 +97,7 @@ export async function* readVideoFrames(
     }
     const [exitCode] = await closeEvent;
     if (exitCode !== 0 || frameCount === 0) {
-      throw new Error(`Cannot read the video: ${errorMessages[0] ?? 'it has no frames'}`);
+      throw new Error(`Cannot read the video: ${describeFailure(errorMessages[0])}`);
     }
   } finally {
     ffmpeg.stdout.destroy();

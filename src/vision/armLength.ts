@@ -1,6 +1,8 @@
 import { getDistance, type Point } from '@/domain/counting/geometry';
 import type { SideJoints } from '@/domain/pose';
 
+import { MIN_RELIABLE_CONFIDENCE } from './keypoints';
+
 /** A reach must last this many frames to count, so that a stray frame cannot lengthen the arm. */
 const REACH_FRAME_COUNT = 3;
 /** Lets an overestimate expire, and follows shoulders that sink as the athlete tires. */
@@ -37,9 +39,9 @@ export function stepArmLength(
     return { ...INITIAL_ARM_LENGTH_STATE, support: { wrist, knee } };
   }
 
-  const recentReaches = [...previous.recentReaches, getDistance(shoulder, wrist)].slice(
-    -REACH_FRAME_COUNT,
-  );
+  const isReliable = Math.min(shoulder.confidence, wrist.confidence) >= MIN_RELIABLE_CONFIDENCE;
+  const reach = isReliable ? getDistance(shoulder, wrist) : 0;
+  const recentReaches = [...previous.recentReaches, reach].slice(-REACH_FRAME_COUNT);
   const decayedLength = previous.armLength * Math.exp((-DECAY_PER_SECOND * elapsedMs) / 1000);
   const sustainedReach = Math.min(...recentReaches);
   return sustainedReach > decayedLength

@@ -15,6 +15,8 @@ import { ELBOW_SMOOTHING_FRAME_COUNT, TRACKING_TIMEOUT_MS, UP_ELBOW_ANGLE } from
 
 /** A dip that stays above this angle is a shift of weight, not an attempt that was too shallow. */
 const MAX_ATTEMPT_ELBOW_ANGLE = 145;
+/** The same outside a plank: someone resting on the knees or with raised hips moves more freely. */
+const MAX_FAULTY_ATTEMPT_ELBOW_ANGLE = 110;
 
 const MOTION_AT_TOP: ElbowMotion = { direction: 'bending', extremeAngle: UP_ELBOW_ANGLE };
 
@@ -137,9 +139,10 @@ function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
   if (minElbowAngle > MAX_ATTEMPT_ELBOW_ANGLE || !isPushUpMovement(attempt)) return null;
 
   const formFault = findFormFault(attempt);
-  // Raising the hips with nearly straight arms is a rest.
-  if (formFault === 'hips-high' && tDownMs === null) return null;
-  if (formFault !== null) return { type: 'refused', tMs: tUpMs, reason: formFault };
+  if (formFault !== null) {
+    const isRest = minElbowAngle > MAX_FAULTY_ATTEMPT_ELBOW_ANGLE;
+    return isRest ? null : { type: 'refused', tMs: tUpMs, reason: formFault };
+  }
   if (tDownMs === null) return { type: 'refused', tMs: tUpMs, reason: 'too-shallow' };
   if (roundMeasurement(tUpMs - tStartMs) < MIN_REP_DURATION_MS)
     return { type: 'refused', tMs: tUpMs, reason: 'too-fast' };

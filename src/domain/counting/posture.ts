@@ -32,8 +32,11 @@ export interface Posture {
   armLength: number;
 }
 
+/** The mean over four joints, or 0 if one is missing, since its position is then meaningless. */
 export function getSideConfidence({ shoulder, elbow, wrist, hip }: SideJoints): number {
-  return (shoulder.confidence + elbow.confidence + wrist.confidence + hip.confidence) / 4;
+  const isComplete = shoulder.confidence * elbow.confidence * wrist.confidence * hip.confidence > 0;
+  const sum = shoulder.confidence + elbow.confidence + wrist.confidence + hip.confidence;
+  return isComplete ? roundMeasurement(sum / 4) : 0;
 }
 
 export function isJointVisible(joint: Joint): boolean {
@@ -46,8 +49,8 @@ export function toSquareUnits(joint: Joint, aspectRatio: number): Point {
 }
 
 function chooseSide(frame: PoseFrame): BodySide | null {
-  const leftConfidence = getSideConfidence(frame.left) || 0;
-  const rightConfidence = getSideConfidence(frame.right) || 0;
+  const leftConfidence = getSideConfidence(frame.left);
+  const rightConfidence = getSideConfidence(frame.right);
   if (Math.max(leftConfidence, rightConfidence) < MIN_SIDE_CONFIDENCE) return null;
   return leftConfidence >= rightConfidence ? 'left' : 'right';
 }
