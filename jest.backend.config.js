@@ -10,4 +10,6 @@ module.exports = {
   testTimeout: 180_000,
   // The suites share one database, which each test clears.
   maxWorkers: 1,
+  // Firebase Auth leaves a 30 s timer running after each request that a test drops.
+  forceExit: true,
 };

@@ -35,16 +35,16 @@ export async function startLocalBackend({
   await writeEmulatorProject(host);
 
   const bundler = await createFunctionsBundler();
-  const stopFunctions: StopService[] = [() => bundler.dispose()];
+  const stopCallbacks: StopService[] = [() => bundler.dispose()];
   async function stopBackend(): Promise<void> {
-    await Promise.all(stopFunctions.map((stop) => stop()));
+    await Promise.all(stopCallbacks.map((stop) => stop()));
   }
 
   try {
     await bundler.rebuild();
     await bundler.watch();
-    stopFunctions.push(await startMailInbox());
-    stopFunctions.push(await startEmulatorProcess({ keepsData }));
+    stopCallbacks.push(await startMailInbox());
+    stopCallbacks.push(await startEmulatorProcess({ keepsData }));
     return stopBackend;
   } catch (error) {
     await stopBackend();

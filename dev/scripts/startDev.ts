@@ -47,7 +47,7 @@ void runMain(async () => {
 
   const stopBackend = await tryStartBackend(backendHost);
   try {
-    if (stopBackend) {
+    if (stopBackend && !shutdownSignal.aborted) {
       await seedSampleAthletes();
       printAddresses(backendHost);
     }

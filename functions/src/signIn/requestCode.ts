@@ -24,7 +24,10 @@ export const requestCode = defineCallable(
     try {
       await sendCodeEmail(email, code);
     } catch (error) {
-      logger.error('Failed to send the sign-in code', error);
+      // An SMTP reply can quote the recipient, whose address must stay out of the logs.
+      logger.error(
+        `Failed to send the sign-in code: ${String(error).replaceAll(email, '[email]')}`,
+      );
       await releaseSend(send);
       throw createApiError({ reason: 'mail-failed' }, 'The SMTP server did not accept the e-mail');
     }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { codeSchema } from '@/domain/account/inputSchemas';
@@ -16,6 +16,9 @@ import { ResendButton } from './ResendButton';
 import { StepIntro } from './StepIntro';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
+
+/** On Android, `one-time-code` asks for a code from an SMS. */
+const CODE_AUTOCOMPLETE = Platform.OS === 'android' ? 'email-otp' : 'one-time-code';
 
 const formSchema = z.object({ code: codeSchema });
 
@@ -64,7 +67,7 @@ export function CodeStep({ email, initialCooldownMs, onChangeEmail }: CodeStepPr
         label={`${CODE_LENGTH}-digit code`}
         hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Not there? Look in spam.`}
         autoFocus
-        autoComplete="one-time-code"
+        autoComplete={CODE_AUTOCOMPLETE}
         inputMode="numeric"
         style={styles.codeInput}
         onChangeText={submitCompleteCode}

@@ -1,5 +1,6 @@
-import { httpsCallable, type Functions } from 'firebase/functions';
-import { z } from 'zod';
+import { FirebaseError } from 'firebase/app';
+import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
+import type { z } from 'zod';
 
 import {
   apiErrorDetailsSchema,
@@ -20,19 +21,17 @@ const SIGNED_OUT_CODES = [
   'auth/invalid-refresh-token',
 ];
 
-// Errors are matched by shape. Metro bundles both builds of @firebase/util, each with its own
-// `FirebaseError` class, so `instanceof` fails on a phone.
-const firebaseErrorSchema = z.object({ code: z.string() });
-const functionErrorSchema = z.object({ details: apiErrorDetailsSchema });
-
 export function hasErrorCode(error: unknown, codes: readonly string[]): boolean {
-  return codes.includes(firebaseErrorSchema.safeParse(error).data?.code ?? '');
+  return error instanceof FirebaseError && codes.includes(error.code);
 }
 
 function toBackendError(cause: unknown): BackendError {
   if (cause instanceof BackendError) return cause;
   if (hasErrorCode(cause, SIGNED_OUT_CODES)) return new BackendError('signed-out', { cause });
-  const details = functionErrorSchema.safeParse(cause).data?.details;
+  const details =
+    cause instanceof FunctionsError
+      ? apiErrorDetailsSchema.safeParse(cause.details).data
+      : undefined;
   return new BackendError(details?.reason ?? 'unreachable', {
     cause,
     retryAfterMs: details?.retryAfterMs,

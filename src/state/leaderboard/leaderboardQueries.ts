@@ -37,13 +37,14 @@ export function createLeaderboardQueries({ backend, storage, clock }: Services) 
       return snapshot?.periodKey === periodKey ? snapshot : undefined;
     }
 
-    async function fetchSnapshot(): Promise<Snapshot> {
+    async function fetchSnapshot({ signal }: { signal: AbortSignal }): Promise<Snapshot> {
       const leaderboard = await backend
         .getAccountBackend(accountId)
         .getLeaderboard(board, periodKey);
       const snapshot = { ...leaderboard, periodKey, fetchedAtMs: clock.getWallTimeMs() };
       try {
-        cache.write(cacheKey, snapshot);
+        // Sign-out aborts the request, and its late response must not refill the cleared cache.
+        if (!signal.aborted) cache.write(cacheKey, snapshot);
       } catch {
         // Full storage costs only the offline copy. The fetched board is still shown.
       }

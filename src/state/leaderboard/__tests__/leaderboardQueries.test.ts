@@ -46,6 +46,16 @@ test.each([
   expect(createQueriesAt(time).getBoardQuery(accountId, board).initialData()).toBeUndefined();
 });
 
+test('a response that arrives after the boards are cleared is not cached', async () => {
+  const { queryClient, getBoardQuery, clearBoards } = createQueriesAt(FETCH_TIME);
+  void queryClient.prefetchQuery(getBoardQuery('first', 'day'));
+
+  clearBoards('first');
+  await new Promise(setImmediate);
+
+  expect(storage.getAllKeys()).toEqual([]);
+});
+
 test('a board loads when storage is full', async () => {
   storage.isFull = true;
 
