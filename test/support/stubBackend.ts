@@ -1,3 +1,7 @@
+import { BackendError } from '@/services/backend/backend';
+
+export const OFFLINE_ERROR = new BackendError('unreachable');
+
 /** A back end that accepts everything. The account id is the local part of the address. */
 export function createStubBackend() {
   const createProfile = (id: string, isAnonymous = false) => ({

@@ -2,11 +2,14 @@ import { GUEST_PROFILE_ID } from '@/domain/session';
 import { BackendError } from '@/services/backend/backend';
 
 import { createAccountHarness } from '../../../../test/support/accountHarness';
-import { createStubBackend, deferNextCall } from '../../../../test/support/stubBackend';
+import {
+  createStubBackend,
+  deferNextCall,
+  OFFLINE_ERROR,
+} from '../../../../test/support/stubBackend';
 
 const MORNING = '2026-06-03T08:00:00Z';
 const NOON = '2026-06-03T12:00:00Z';
-const OFFLINE_ERROR = new BackendError('unreachable');
 
 let backend;
 let accountBackend;

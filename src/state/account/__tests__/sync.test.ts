@@ -6,11 +6,11 @@ import {
   createChangePage,
   createStubBackend,
   deferNextCall,
+  OFFLINE_ERROR,
 } from '../../../../test/support/stubBackend';
 
 const MORNING = '2026-06-03T08:00:00Z';
 const NOON = '2026-06-03T12:00:00Z';
-const OFFLINE_ERROR = new BackendError('unreachable');
 
 let backend;
 let accountBackend;
