@@ -6,9 +6,9 @@ import { MIN_RELIABLE_CONFIDENCE } from './keypoints';
 /** A reach must last this many frames to count, so that a stray frame cannot lengthen the arm. */
 const REACH_FRAME_COUNT = 3;
 /** Lets an overestimate expire, and follows shoulders that sink as the athlete tires. */
-const DECAY_PER_SECOND = 0.04;
+const DECAY_PER_SECOND = 0.05;
 /** In shoulder-to-knee distances. A wrist or knee that moves further has changed position. */
-const MAX_SUPPORT_SHIFT = 0.3;
+const MAX_SUPPORT_SHIFT = 0.35;
 
 /** Learns the straight arm's length in pixels as the longest recent shoulder-to-wrist distance. */
 export interface ArmLengthState {

@@ -4,6 +4,9 @@ import type { Joint, JointName, SideJoints } from '@/domain/pose';
 import { filterJoint, type JointSamples } from './jointFilter';
 import { getMidlineJoint, type PixelPose } from './keypoints';
 
+/** MoveNet reads a sag of 30° as about 23°. It reads a pike without bias. */
+const SAG_GAIN = 1.25;
+
 /** Hips and knees are in body coordinates, in which a rigid body is still. */
 export interface BodyLineState {
   ankles: JointSamples;
@@ -33,6 +36,11 @@ function toImageCoordinates({ x, y, confidence }: Joint, origin: Point, axis: Po
   };
 }
 
+function correctHipBias(hip: Joint, axis: Point): Joint {
+  const isSagging = hip.y * axis.x > 0;
+  return isSagging ? { ...hip, y: SAG_GAIN * hip.y } : hip;
+}
+
 /**
  * Returns the body's midline, moved to start at `nearShoulder`. One side alone looks bent from a
  * raised or diagonal camera, because shoulders, hips and feet differ in width.
@@ -53,7 +61,7 @@ export function repairBodyLine(
   return {
     state: { ankles: ankle.samples, hips: hip.samples, knees: knee.samples },
     joints: {
-      hip: toImageCoordinates(hip.joint, nearShoulder, axis),
+      hip: toImageCoordinates(correctHipBias(hip.joint, axis), nearShoulder, axis),
       knee: toImageCoordinates(knee.joint, nearShoulder, axis),
       ankle: toImageCoordinates({ ...ankle.joint, x: 1, y: 0 }, nearShoulder, axis),
     },

@@ -14,7 +14,7 @@ import { measurePosture, type Posture, smoothPosture } from './posture';
 import { ELBOW_SMOOTHING_FRAME_COUNT, TRACKING_TIMEOUT_MS, UP_ELBOW_ANGLE } from './thresholds';
 
 /** A dip that stays above this angle is a shift of weight, not an attempt that was too shallow. */
-const MAX_ATTEMPT_ELBOW_ANGLE = 145;
+const MAX_ATTEMPT_ELBOW_ANGLE = 150;
 /** The same outside a plank: someone resting on the knees or with raised hips moves more freely. */
 const MAX_FAULTY_ATTEMPT_ELBOW_ANGLE = 110;
 
@@ -72,18 +72,17 @@ export function createCounterState(variant: PushUpVariant): CounterState {
 /** Advances the counter by one frame. A frame whose timestamp does not advance is ignored. */
 export function stepCounter(state: CounterState, frame: PoseFrame): CounterStep {
   const { timestampMs } = frame;
-  if (!Number.isFinite(timestampMs) || timestampMs <= state.lastSeenMs)
+  if (!Number.isFinite(timestampMs) || timestampMs <= state.lastSeenMs) {
     return { state, event: null };
+  }
 
   const unseenMs = roundMeasurement(timestampMs - state.lastSeenMs);
   if (state.side !== null && unseenMs > TRACKING_TIMEOUT_MS) {
-    const openRep = state.position === 'down' ? state.attempt : null;
+    const openAttempt = state.position === 'down' ? state.attempt : null;
+    const idleState = { ...createCounterState(state.variant), lastSeenMs: state.lastSeenMs };
     return {
-      state: stepCounter(
-        { ...createCounterState(state.variant), lastSeenMs: state.lastSeenMs },
-        frame,
-      ).state,
-      event: openRep && refuseAttempt(openRep, 'out-of-view', timestampMs),
+      state: stepCounter(idleState, frame).state,
+      event: openAttempt && refuseAttempt(openAttempt, 'out-of-view', timestampMs),
     };
   }
 
@@ -91,42 +90,42 @@ export function stepCounter(state: CounterState, frame: PoseFrame): CounterStep 
   return posture === null ? { state, event: null } : stepPosture(state, posture, timestampMs);
 }
 
-function stepPosture(state: CounterState, measured: Posture, timestampMs: number): CounterStep {
-  const recentPostures = [...state.recentPostures, measured].slice(-ELBOW_SMOOTHING_FRAME_COUNT);
+function stepPosture(previous: CounterState, measured: Posture, timestampMs: number): CounterStep {
+  const recentPostures = [...previous.recentPostures, measured].slice(-ELBOW_SMOOTHING_FRAME_COUNT);
   const posture = smoothPosture(measured, recentPostures);
   const { side, elbowAngle } = posture;
-  const tracked = { ...state, side, elbowAngle, lastSeenMs: timestampMs, recentPostures };
+  const state = { ...previous, side, elbowAngle, lastSeenMs: timestampMs, recentPostures };
 
-  if (!posture.isLevel)
-    return { state: { ...tracked, position: 'idle', attempt: null }, event: null };
-
-  const isIdle = state.position === 'idle';
-  const nextAttempt = startAttempt(posture, timestampMs);
-  const attempt = state.attempt ? extendAttempt(state.attempt, posture, timestampMs) : nextAttempt;
-  if (elbowAngle >= UP_ELBOW_ANGLE) {
-    return {
-      state: { ...tracked, position: 'up', motion: MOTION_AT_TOP, attempt: nextAttempt },
-      event: isIdle ? null : judgeAttempt(attempt, timestampMs),
-    };
+  if (!posture.isLevel) {
+    return { state: { ...state, position: 'idle', attempt: null }, event: null };
   }
 
-  const motion = stepElbowMotion(state.motion, elbowAngle);
-  const hasReversedBelowTop =
-    state.motion.direction === 'extending' && motion.direction === 'bending';
+  const newAttempt = startAttempt(posture, timestampMs);
+  const attempt = state.attempt ? extendAttempt(state.attempt, posture, timestampMs) : newAttempt;
+  if (elbowAngle < UP_ELBOW_ANGLE) return stepBelowTop(state, attempt, timestampMs);
+  return {
+    state: { ...state, position: 'up', motion: MOTION_AT_TOP, attempt: newAttempt },
+    event: state.position === 'idle' ? null : judgeAttempt(attempt, timestampMs),
+  };
+}
+
+/** Refuses an ascent as soon as it turns back without having reached Up. */
+function stepBelowTop(state: CounterState, attempt: Attempt, timestampMs: number): CounterStep {
+  const motion = stepElbowMotion(state.motion, attempt.lastPosture.elbowAngle);
+  const hasReversed = state.motion.direction === 'extending' && motion.direction === 'bending';
   const hasReachedDown = attempt.tDownMs !== null;
   const reason = hasReachedDown ? 'arms-not-straightened' : 'too-shallow';
-  const event = hasReversedBelowTop ? refuseAttempt(attempt, reason, timestampMs) : null;
-  if (isIdle) {
+  const event = hasReversed ? refuseAttempt(attempt, reason, timestampMs) : null;
+
+  if (state.position === 'idle') {
     // Nothing counts before the first Up, but an athlete who never reaches it is told why.
+    const nextAttempt = hasReversed ? startAttempt(attempt.lastPosture, timestampMs) : attempt;
     return {
-      state: { ...tracked, motion, attempt: hasReversedBelowTop ? nextAttempt : attempt },
+      state: { ...state, motion, attempt: nextAttempt },
       event: hasReachedDown ? event : null,
     };
   }
-  return {
-    state: { ...tracked, position: hasReachedDown ? 'down' : 'up', motion, attempt },
-    event,
-  };
+  return { state: { ...state, position: hasReachedDown ? 'down' : 'up', motion, attempt }, event };
 }
 
 function refuseAttempt(attempt: Attempt, reason: RefusalReason, tMs: number): CounterEvent | null {
@@ -144,8 +143,9 @@ function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
     return isRest ? null : { type: 'refused', tMs: tUpMs, reason: formFault };
   }
   if (tDownMs === null) return { type: 'refused', tMs: tUpMs, reason: 'too-shallow' };
-  if (roundMeasurement(tUpMs - tStartMs) < MIN_REP_DURATION_MS)
+  if (roundMeasurement(tUpMs - tStartMs) < MIN_REP_DURATION_MS) {
     return { type: 'refused', tMs: tUpMs, reason: 'too-fast' };
+  }
   return {
     type: 'rep',
     side: attempt.lastPosture.side,

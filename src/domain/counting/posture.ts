@@ -72,10 +72,11 @@ export function measurePosture(frame: PoseFrame, variant: PushUpVariant): Postur
 
   const upperArmLength = getDistance(shoulder, elbow);
   const forearmLength = getDistance(elbow, wrist);
-  if (![upperArmLength, forearmLength, getDistance(shoulder, hip)].every(isValidLength))
+  if (![upperArmLength, forearmLength, getDistance(shoulder, hip)].every(isValidLength)) {
     return null;
+  }
 
-  // A joint that drops toward the floor turns the head-to-foot path clockwise if the head is at right.
+  // With the head at the right, a joint that drops turns the head-to-foot path clockwise.
   const floorwardSign = shoulder.x > hip.x ? 1 : -1;
   const armLength = upperArmLength + forearmLength;
   const pivot = variant === 'knee' ? knee : ankle;
@@ -101,11 +102,11 @@ function isValidLength(length: number): boolean {
 }
 
 /** Whether the arm points more down than sideways, as it does when it bears the body's weight. */
-export function isArmSupporting({ shoulder, wrist }: Pick<Posture, 'shoulder' | 'wrist'>): boolean {
+export function isArmSupporting({ shoulder, wrist }: Posture): boolean {
   return wrist.y - shoulder.y > Math.abs(wrist.x - shoulder.x);
 }
 
-/** Smooths `latest` over `window`, which includes it: numbers by their mean, flags by majority. */
+/** Returns `latest` with the mean elbow angle and shoulder height, and majority flags, of `window`. */
 export function smoothPosture(latest: Posture, window: readonly Posture[]): Posture {
   const getMean = (select: (posture: Posture) => number | boolean) =>
     window.reduce((sum, posture) => sum + Number(select(posture)), 0) / window.length;
