@@ -1,8 +1,9 @@
+import moment from 'moment';
+
 import type { TimePickerProps } from '@/services/deviceServices';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
-import moment from 'moment';
 
 export function BrowserTimePicker({ accessibilityLabel, hour, minute, onChange }: TimePickerProps) {
   const colors = useColors();

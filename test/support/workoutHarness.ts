@@ -8,7 +8,7 @@ import { createWorkoutStore } from '@/state/workout/workoutStore';
 import { createMemoryStorage } from './memoryStorage';
 import { createPoseFrames, holdPose, type Movement } from '../../dev/athlete/movements';
 
-export const START_WALL_TIME_MS = Date.parse('2026-06-03T12:00:00.000Z');
+const START_WALL_TIME_MS = Date.parse('2026-06-03T12:00:00.000Z');
 const FRAME_INTERVAL_MS = 40;
 /** The camera's clock has a different origin from the device's. */
 const CAPTURE_CLOCK_OFFSET_MS = 7_654_321;

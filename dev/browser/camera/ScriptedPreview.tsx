@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
+
 import type { PoseFrame } from '@/domain/pose';
 import type { CameraFailure, PoseCameraPreviewProps } from '@/services/poseCamera';
-import { useEffect } from 'react';
 
 import { advanceScriptedTime, devClock } from '../devClock';
 

@@ -15,8 +15,8 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { GradientCard } from '../ui/GradientCard';
 import { SwitchRow } from '../ui/ListRow';
+import { navigateBack } from '../ui/navigation';
 import { ScrollPage } from '../ui/Page';
-import { navigateBack } from '../ui/PageHeader';
 
 const CARDS = [
   {

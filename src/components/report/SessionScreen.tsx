@@ -12,8 +12,9 @@ import { FormReportSection } from './FormReportSection';
 import { SessionHero } from './SessionHero';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
+import { navigateBack } from '../ui/navigation';
 import { ScrollPage } from '../ui/Page';
-import { navigateBack, PageHeader } from '../ui/PageHeader';
+import { PageHeader } from '../ui/PageHeader';
 
 export function SessionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,8 +4,9 @@ import { useAppStore } from '@/state/appContext';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { navigateBack } from '../ui/navigation';
 import { ScrollPage } from '../ui/Page';
-import { navigateBack, PageHeader } from '../ui/PageHeader';
+import { PageHeader } from '../ui/PageHeader';
 
 type Step = { name: 'email'; email: string } | { name: 'code'; email: string; cooldownMs: number };
 

@@ -1,4 +1,10 @@
+import Award from 'lucide-react-native/icons/award';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flame from 'lucide-react-native/icons/flame';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -69,12 +75,22 @@ function Totals() {
   );
   return (
     <MetricGrid>
-      <MetricTile label="Reps today" value={formatInteger(todayReps)} />
-      <MetricTile label="Reps this week" value={formatInteger(weekReps)} />
-      <MetricTile label="All-time reps" value={formatInteger(totalReps)} />
-      <MetricTile label="Most in a day" value={formatInteger(bestDayReps)} />
-      <MetricTile label="Current streak" value={formatCount(streak.current, 'day')} />
-      <MetricTile label="Longest streak" value={formatCount(streak.longest, 'day')} />
+      <MetricTile icon={Sun} label="Reps today" value={formatInteger(todayReps)} />
+      <MetricTile icon={CalendarDays} label="Reps this week" value={formatInteger(weekReps)} />
+      <MetricTile icon={Sigma} label="All-time reps" value={formatInteger(totalReps)} />
+      <MetricTile icon={TrendingUp} label="Most in a day" value={formatInteger(bestDayReps)} />
+      <MetricTile
+        icon={Flame}
+        tone="warning"
+        label="Current streak"
+        value={formatCount(streak.current, 'day')}
+      />
+      <MetricTile
+        icon={Award}
+        tone="warning"
+        label="Longest streak"
+        value={formatCount(streak.longest, 'day')}
+      />
     </MetricGrid>
   );
 }

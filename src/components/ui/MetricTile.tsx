@@ -12,7 +12,7 @@ import { IconTile } from './IconTile';
 interface MetricTileProps {
   label: string;
   value: string;
-  icon?: LucideIcon;
+  icon: LucideIcon;
   tone?: ColorTone;
 }
 
@@ -20,7 +20,7 @@ interface MetricTileProps {
 export function MetricTile({ label, value, icon, tone }: MetricTileProps) {
   return (
     <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      <IconTile icon={icon} tone={tone} />
       <View>
         <AppText variant="heading">{value}</AppText>
         <AppText variant="caption" color="textMuted">

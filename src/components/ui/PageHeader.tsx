@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigation';
 
 interface PageHeaderProps {
   title: string;
@@ -32,12 +32,6 @@ export function PageHeader({ title, caption, hasBackButton = false, children }: 
       {children}
     </View>
   );
-}
-
-/** Goes back, or to Home when a link opened this screen directly. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 const styles = StyleSheet.create({
