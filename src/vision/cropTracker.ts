@@ -8,7 +8,7 @@ import { getMidlineJoint, MIN_RELIABLE_CONFIDENCE, type PixelPose, selectPose } 
 const CROP_TO_BODY_RATIO = 1.3;
 /** Fraction of the distance to the measured region that the smoothed region moves on each frame. */
 const EASING = 0.25;
-/** Drift, as a fraction of the crop's size, that the crop ignores. Resizing it reallocates on Android. */
+/** Drift that the crop ignores, as a fraction of its size. A new size reallocates on Android. */
 const DRIFT_TOLERANCE = 0.06;
 /** Mean keypoint confidence below which a frame shows no body. */
 const MIN_BODY_CONFIDENCE = 0.35;

@@ -20,6 +20,7 @@ const PRE_EMPHASIS_GAIN = 0.457;
 /** Degrees per frame at 90 reps a minute and 15 fps. A larger step is noise and is not amplified. */
 const MAX_ANGLE_STEP = 35;
 
+/** An elbow folds no further than this. */
 const MIN_ELBOW_ANGLE = 30;
 
 function correctModelBias(measuredAngle: number): number {

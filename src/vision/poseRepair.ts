@@ -34,8 +34,8 @@ export const INITIAL_REPAIR_STATE: RepairState = {
 
 /** Someone face down with the head at the image's left shows the camera their left side. */
 function findNearSide(pose: PixelPose): BodySide | null {
-  if (Math.max(getSideConfidence(pose.left), getSideConfidence(pose.right)) < MIN_SIDE_CONFIDENCE)
-    return null;
+  const confidence = Math.max(getSideConfidence(pose.left), getSideConfidence(pose.right));
+  if (confidence < MIN_SIDE_CONFIDENCE) return null;
   const shoulder = getMidlineJoint(pose, 'shoulder');
   const hip = getMidlineJoint(pose, 'hip');
   if (getIncline(shoulder, hip) > MAX_FACING_INCLINE) return null;

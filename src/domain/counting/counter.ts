@@ -15,7 +15,7 @@ import { ELBOW_SMOOTHING_FRAME_COUNT, TRACKING_TIMEOUT_MS, UP_ELBOW_ANGLE } from
 
 /** A dip that stays above this angle is a shift of weight, not an attempt that was too shallow. */
 const MAX_ATTEMPT_ELBOW_ANGLE = 150;
-/** The same outside a plank: someone resting on the knees or with raised hips moves more freely. */
+/** The same outside a plank: someone resting on the knees moves more freely. */
 const MAX_FAULTY_ATTEMPT_ELBOW_ANGLE = 110;
 
 const MOTION_AT_TOP: ElbowMotion = { direction: 'bending', extremeAngle: UP_ELBOW_ANGLE };
@@ -139,7 +139,8 @@ function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
 
   const formFault = findFormFault(attempt);
   if (formFault !== null) {
-    const isRest = minElbowAngle > MAX_FAULTY_ATTEMPT_ELBOW_ANGLE;
+    const isRest =
+      formFault === 'hips-high' ? tDownMs === null : minElbowAngle > MAX_FAULTY_ATTEMPT_ELBOW_ANGLE;
     return isRest ? null : { type: 'refused', tMs: tUpMs, reason: formFault };
   }
   if (tDownMs === null) return { type: 'refused', tMs: tUpMs, reason: 'too-shallow' };

@@ -44,6 +44,21 @@ describe('elbow', () => {
     expect(listEvents(repairFrames(frames))).toEqual(['too-shallow']);
   });
 
+  it('never takes the top of repeated half reps for a straight arm', () => {
+    const halfReps = performReps(10, { topAngle: 110, bottomAngle: 60 });
+    const frames = createPoseFrames([holdPose(500), halfReps]).map(flareElbow);
+
+    expect(countReps(repairFrames(frames))).toBe(0);
+  });
+
+  it('keeps counting while the camera slowly backs away', () => {
+    const reps = Array.from({ length: 10 }, (_, index) =>
+      performReps(1, { scale: 1 - 0.03 * index }),
+    );
+
+    expect(countReps(repairFrames(createSetFrames(reps)))).toBe(10);
+  });
+
   it('recovers fast reps at 15 fps whose range the model narrows', () => {
     const reps = performReps(5, { topAngle: 150, bottomAngle: 85, repDurationMs: 2000 / 3 });
 
