@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+export { RouteCrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export { WorkoutScreen as default } from '@/components/workout/WorkoutScreen';

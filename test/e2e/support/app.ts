@@ -122,6 +122,18 @@ export class AppDriver {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));
     expect(seriousViolations).toEqual([]);
+    expect(await this.listUndersizedControls()).toEqual([]);
+  }
+
+  private listUndersizedControls() {
+    return this.page
+      .locator('[role=button], [role=tab], [role=switch], input')
+      .filter({ visible: true })
+      .evaluateAll((controls) =>
+        controls
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+          .map((control) => control.ariaLabel ?? control.textContent),
+      );
   }
 }
 
