@@ -1,6 +1,6 @@
 import type { RewardCode, RewardMetrics } from '@/domain/history/rewards';
 
-export const CONFETTI_COLORS = ['#FACC15', '#22C55E', '#38BDF8', '#F472B6', '#FB923C', '#C084FC'];
+export const CONFETTI_PALETTE = ['#FACC15', '#22C55E', '#38BDF8', '#F472B6', '#FB923C', '#C084FC'];
 
 /** Every path here is drawn in a square of this size. */
 export const BADGE_VIEW_SIZE = 96;

@@ -100,7 +100,7 @@ describe('postSession', () => {
     ['starts at the end of', '2026-06-03T12:01:00Z', 60_000, 'synced'],
     ['ends at the start of', '2026-06-03T11:59:00Z', 60_000, 'synced'],
   ])(
-    'judges a session that %s another',
+    'validates a session that %s another',
     async (_relation, startTime, durationMs, expectedVerdict) => {
       await postSession(createSession(uid, NOON));
 

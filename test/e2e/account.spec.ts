@@ -116,7 +116,7 @@ test.describe('an account with a session from its time as a guest', () => {
 
   test('can keep it on the phone at deletion', async ({ app, page }) => {
     await app.tapButton('Delete account');
-    await app.tapDialogButton('Delete, keep workouts');
+    await app.tapDialogButton('Delete, keep sessions');
 
     await expect(app.getText('Guest')).toBeVisible();
     await app.openTab('Stats');

@@ -21,7 +21,7 @@ test('Export CSV downloads the sessions of the active profile only', async ({ ap
   const csv = await text(await download.createReadStream());
   expect(download.suggestedFilename()).toBe('upcount-sessions-2025-06-04.csv');
   expect(parse(csv, { header: true }).data).toMatchObject([
-    { local_date: '2025-06-02', mode: 'free', variant: 'Knee', reps: '10' },
-    { local_date: '2025-06-04', mode: 'challenge', variant: 'Standard', reps: '25' },
+    { local_date: '2025-06-02', mode: 'free', variant: 'knee', reps: '10' },
+    { local_date: '2025-06-04', mode: 'challenge', variant: 'standard', reps: '25' },
   ]);
 });

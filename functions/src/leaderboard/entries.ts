@@ -1,12 +1,13 @@
 import { Timestamp, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 
+import { MS_PER_DAY } from '@/domain/history/dates';
 import { BOARDS, TOTAL_BOARDS, type Board } from '@/domain/leaderboard/leaderboard';
 import { getPeriodEndMs, getPeriodKey } from '@/domain/leaderboard/periods';
 
 import { getEntries, type EntryDocument, type SessionDocument } from '../collections';
 
 /** How long after its period ends a day or week entry is left for the TTL policy to delete. */
-const ENTRY_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
+const ENTRY_RETENTION_MS = 2 * MS_PER_DAY;
 
 interface Entry {
   ref: DocumentReference<EntryDocument>;

@@ -3,8 +3,8 @@ import { getPeriodKey } from '@/domain/leaderboard/periods';
 import { firestore } from '../admin';
 import { createApiError, defineCallable, requireUid } from '../callable';
 import { getLastChangeRef, getSessions } from '../collections';
-import { judgeSession } from './judgeSession';
 import { readSessionState } from './sessionState';
+import { validateSession } from './validateSession';
 import { readSessionEntries, writeEntry } from '../leaderboard/entries';
 
 /** Idempotent: a repeat returns the first verdict and changes nothing. */
@@ -19,10 +19,10 @@ export const postSession = defineCallable('postSession', (upload, request) => {
   return firestore.runTransaction(async (transaction) => {
     const [{ displayName, storedSession, changedAtMs }, verdict, entries] = await Promise.all([
       readSessionState(transaction, uid, session.id),
-      judgeSession(transaction, session),
+      validateSession(transaction, session),
       readSessionEntries(transaction, session),
     ]);
-    // The phone learns of a tombstone when it next pulls changes.
+    // The phone receives the tombstone when it next pulls changes.
     if (storedSession?.status === 'deleted') return { verdict: 'synced' };
     if (storedSession) return { verdict: storedSession.status };
 

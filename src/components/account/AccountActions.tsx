@@ -7,13 +7,13 @@ import { useAccountDeletion } from '@/state/account/useAccountDeletion';
 import { useAppContext, useAppStore } from '@/state/appContext';
 
 import { ListCard } from '../ui/Card';
-import { ActionRow } from '../ui/ListRow';
+import { ButtonListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 function getSignOutMessage(pendingCount: number): string {
-  const message = 'Your workouts are hidden on this phone until you sign in again.';
+  const message = 'Your sessions are hidden on this phone until you sign in again.';
   if (pendingCount === 0) return message;
-  return `${message} ${formatCount(pendingCount, 'workout')} will be backed up only then.`;
+  return `${message} ${formatCount(pendingCount, 'session')} will be backed up only then.`;
 }
 
 /** Sign-out and account deletion. Renders nothing for a guest. */
@@ -44,14 +44,14 @@ export function AccountActions() {
   return (
     <Section title="Account">
       <ListCard>
-        <ActionRow
+        <ButtonListRow
           icon={LogOut}
           tone="neutral"
           title="Sign out"
           subtitle={email}
           onPress={confirmSignOut}
         />
-        <ActionRow
+        <ButtonListRow
           icon={Trash2}
           tone="danger"
           title="Delete account"

@@ -18,7 +18,7 @@ export function AccountStatusBanner() {
       <Banner
         icon={LogIn}
         title="Your sign-in has expired"
-        message="Your workouts are safe on this phone. Sign in again to sync them."
+        message="Your sessions are safe on this phone. Sign in again to sync them."
       >
         <SignInButton variant="secondary" />
       </Banner>
@@ -29,7 +29,7 @@ export function AccountStatusBanner() {
       <Banner
         icon={UserRoundX}
         title="This account was deleted"
-        message="Its workouts are still on this phone."
+        message="Its sessions are still on this phone."
       >
         <Button
           label="Keep or erase them"

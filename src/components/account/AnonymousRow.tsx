@@ -5,7 +5,7 @@ import { GUEST_PROFILE_ID } from '@/domain/session';
 import { getErrorMessage } from '@/state/account/errorMessages';
 import { useAppStore } from '@/state/appContext';
 
-import { SwitchRow } from '../ui/ListRow';
+import { SwitchListRow } from '../ui/ListRow';
 
 export function AnonymousRow() {
   const profile = useAppStore('profile', (state) => state.profile);
@@ -26,7 +26,7 @@ export function AnonymousRow() {
   }
 
   return (
-    <SwitchRow
+    <SwitchListRow
       icon={VenetianMask}
       title="Anonymous"
       subtitle={

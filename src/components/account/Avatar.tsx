@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isAnonLabel } from '@/domain/profile';
 import { radii } from '@/theme/tokens';
 
-import { AppText, useTextColor, type TextColor } from '../ui/AppText';
+import { ThemedText, useTextColor, type TextColor } from '../ui/ThemedText';
 
 export const AVATAR_SIZES = { small: 38, large: 52 } as const;
 
@@ -28,13 +28,13 @@ export function Avatar({ displayName, color, backgroundColor, size = 'small' }: 
       {isAnonLabel(displayName) ? (
         <VenetianMask color={iconColor} size={Math.round(diameter * 0.56)} />
       ) : (
-        <AppText
+        <ThemedText
           variant={size === 'large' ? 'heading' : 'label'}
           color={color}
           allowFontScaling={false}
         >
           {initial}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

@@ -8,8 +8,8 @@ import { fixedColors, radii, spacing } from '@/theme/tokens';
 
 import { Avatar } from './Avatar';
 import { SignInButton } from './SignInButton';
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
+import { ThemedText } from '../ui/ThemedText';
 
 /** A longer name takes the smaller type, to stay on one line of a 320-point screen. */
 const MAX_LARGE_NAME_LENGTH = 14;
@@ -19,7 +19,7 @@ export function IdentityHero() {
   const isGuest = profile.id === GUEST_PROFILE_ID;
   const name = isGuest ? 'Guest' : getDisplayName(profile);
   return (
-    <GradientCard>
+    <HeroPanel>
       <View style={styles.identity}>
         <View style={styles.avatarRing}>
           <Avatar
@@ -29,21 +29,21 @@ export function IdentityHero() {
             backgroundColor={fixedColors.white}
           />
         </View>
-        <AppText
+        <ThemedText
           variant={name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : 'heading'}
           color="white"
           align="center"
         >
           {name}
-        </AppText>
-        <AppText color="white" align="center">
+        </ThemedText>
+        <ThemedText color="white" align="center">
           {isGuest
-            ? 'Sign in to join the leaderboards and back up your workouts.'
+            ? 'Sign in to join the leaderboards and back up your sessions.'
             : `Joined ${moment(profile.createdAt).format('MMMM YYYY')}`}
-        </AppText>
+        </ThemedText>
       </View>
       {isGuest && <SignInButton variant="inverse" />}
-    </GradientCard>
+    </HeroPanel>
   );
 }
 

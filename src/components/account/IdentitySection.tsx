@@ -10,7 +10,7 @@ import { IdentityHero } from './IdentityHero';
 import { NicknameForm } from './NicknameForm';
 import { openSignIn } from './SignInButton';
 import { ListCard } from '../ui/Card';
-import { ActionRow } from '../ui/ListRow';
+import { ButtonListRow } from '../ui/ListRow';
 
 export function IdentitySection() {
   const status = useAppStore('account', (state) => state.status);
@@ -20,7 +20,7 @@ export function IdentitySection() {
       {status === 'guest' || status === 'signed-in' ? (
         <ListCard>
           {status === 'guest' ? (
-            <ActionRow
+            <ButtonListRow
               icon={AtSign}
               title="Nickname"
               subtitle="Sign in to choose one"

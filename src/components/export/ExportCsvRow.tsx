@@ -5,7 +5,7 @@ import { formatCount } from '@/domain/format';
 import { formatSessionsCsv } from '@/domain/history/sessionsCsv';
 import { useAppStore, useServices } from '@/state/appContext';
 
-import { ActionRow } from '../ui/ListRow';
+import { ButtonListRow } from '../ui/ListRow';
 
 /** A row of a `ListCard` that shares the active profile's sessions as a CSV file. */
 export function ExportCsvRow() {
@@ -19,7 +19,7 @@ export function ExportCsvRow() {
     if (sessions.length === 0) {
       showAlert({
         title: 'Nothing to export yet',
-        message: 'Save a workout first, then export it here.',
+        message: 'Save a set first, then export it here.',
       });
       return;
     }
@@ -41,7 +41,7 @@ export function ExportCsvRow() {
   }
 
   return (
-    <ActionRow
+    <ButtonListRow
       icon={FileSpreadsheet}
       title="Export CSV"
       subtitle={

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 interface InlineMetricProps {
   label: string;
@@ -12,12 +12,12 @@ interface InlineMetricProps {
 export function InlineMetric({ label, value, align }: InlineMetricProps) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.metric}>
-      <AppText variant="subheading" align={align}>
+      <ThemedText variant="subheading" align={align}>
         {value}
-      </AppText>
-      <AppText variant="caption" color="textMuted" align={align}>
+      </ThemedText>
+      <ThemedText variant="caption" color="textMuted" align={align}>
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -7,10 +7,10 @@ import { useAppStore } from '@/state/appContext';
 import { spacing } from '@/theme/tokens';
 
 import { InlineMetric } from './InlineMetric';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { IconTile } from '../ui/IconTile';
+import { ThemedText } from '../ui/ThemedText';
 
 export function PersonalBestCard() {
   const today = useAppStore('history', (state) => state.today);
@@ -25,9 +25,9 @@ export function PersonalBestCard() {
       <View style={styles.details}>
         <Chip label="1 minute" />
         {personalBest && (
-          <AppText variant="caption" color="textMuted" align="right">
+          <ThemedText variant="caption" color="textMuted" align="right">
             {formatDay(personalBest.localDate, today)}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </Card>

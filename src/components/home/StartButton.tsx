@@ -7,7 +7,7 @@ import type { WorkoutMode } from '@/domain/session';
 import { useServices } from '@/state/appContext';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
 
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES = {
@@ -35,9 +35,9 @@ export function StartButton({ mode, onStart }: StartButtonProps) {
       onPress={handlePress}
       style={[styles.button, { backgroundColor: fixedColors[background] }]}
     >
-      <AppText variant="button" color={label} style={styles.label}>
+      <ThemedText variant="button" color={label} style={styles.label}>
         {WORKOUT_MODE_LABELS[mode]}
-      </AppText>
+      </ThemedText>
       <View style={[styles.disc, { backgroundColor: fixedColors[disc] }]}>
         <Icon color={fixedColors[icon]} size={20} strokeWidth={2.6} />
       </View>

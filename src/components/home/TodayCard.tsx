@@ -8,8 +8,8 @@ import { fixedColors, spacing } from '@/theme/tokens';
 
 import { GoalRing } from './GoalRing';
 import { StartButton } from './StartButton';
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
+import { ThemedText } from '../ui/ThemedText';
 
 interface GoalProgress {
   todayReps: number;
@@ -23,20 +23,20 @@ export function TodayCard({ onStart }: { onStart: (mode: WorkoutMode) => void })
   const dailyGoal = useAppStore('settings', (state) => state.settings.dailyGoal);
 
   return (
-    <GradientCard>
+    <HeroPanel>
       <View style={styles.summary}>
         <View style={styles.text}>
           <View accessible role="group" aria-label={`Reps today: ${formatInteger(todayReps)}`}>
-            <AppText variant="overline" color="white">
+            <ThemedText variant="overline" color="white">
               Reps today
-            </AppText>
-            <AppText variant={todayReps < 1000 ? 'display' : 'title'} color="white">
+            </ThemedText>
+            <ThemedText variant={todayReps < 1000 ? 'display' : 'title'} color="white">
               {formatInteger(todayReps)}
-            </AppText>
+            </ThemedText>
           </View>
-          <AppText variant="label" color="white">
+          <ThemedText variant="label" color="white">
             {hasSessions ? formatGoalStatus({ todayReps, dailyGoal }) : 'Do your first push-up'}
-          </AppText>
+          </ThemedText>
         </View>
         <DailyGoal todayReps={todayReps} dailyGoal={dailyGoal} />
       </View>
@@ -44,7 +44,7 @@ export function TodayCard({ onStart }: { onStart: (mode: WorkoutMode) => void })
         <StartButton mode="free" onStart={onStart} />
         <StartButton mode="challenge" onStart={onStart} />
       </View>
-    </GradientCard>
+    </HeroPanel>
   );
 }
 
@@ -76,13 +76,13 @@ function DailyGoal({ todayReps, dailyGoal }: GoalProgress) {
         {isReached ? (
           <Check color={fixedColors.gold} size={30} strokeWidth={3.2} />
         ) : (
-          <AppText variant="heading" color="white" maxFontSizeMultiplier={1.1}>
+          <ThemedText variant="heading" color="white" maxFontSizeMultiplier={1.1}>
             {percent}%
-          </AppText>
+          </ThemedText>
         )}
-        <AppText variant="caption" color="white" maxFontSizeMultiplier={1.1}>
+        <ThemedText variant="caption" color="white" maxFontSizeMultiplier={1.1}>
           Goal {formatInteger(dailyGoal)}
-        </AppText>
+        </ThemedText>
       </GoalRing>
     </View>
   );

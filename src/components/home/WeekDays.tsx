@@ -10,10 +10,10 @@ import { fixedColors, radii, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 
 import { GoalRing } from './GoalRing';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const RING_SIZE = 32;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_MULTIPLIER = 1.3;
 
 /** Monday to Sunday, each with its progress toward the daily goal. */
 export function WeekDays() {
@@ -39,14 +39,14 @@ function WeekDay({ date, reps, isToday }: DatedReps & { isToday: boolean }) {
       style={styles.day}
     >
       <View style={[styles.initial, isToday && { backgroundColor: colors.text }]}>
-        <AppText
+        <ThemedText
           variant="caption"
           color={isToday ? 'surface' : 'textMuted'}
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
         >
           {formatDate(date, 'dd').charAt(0)}
-        </AppText>
+        </ThemedText>
       </View>
       {reps >= dailyGoal ? (
         <View style={styles.completed}>
@@ -60,13 +60,13 @@ function WeekDay({ date, reps, isToday }: DatedReps & { isToday: boolean }) {
           color={colors.primaryVivid}
           trackColor={colors.track}
         >
-          <AppText
+          <ThemedText
             variant="caption"
             color={reps > 0 ? 'text' : 'textMuted'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
           >
             {formatDate(date, 'D')}
-          </AppText>
+          </ThemedText>
         </GoalRing>
       )}
     </View>

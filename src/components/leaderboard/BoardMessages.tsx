@@ -29,7 +29,7 @@ export function UnavailableBoard({ onRetry }: { onRetry: () => void }) {
     <MessagePanel
       illustration={<IconTile icon={CloudOff} tone="neutral" size={72} />}
       title="Can’t load this board"
-      message="Check your connection. Your sets are safe, and they’re posted when you’re back online."
+      message="Check your connection. Your sessions are safe, and they’re posted when you’re back online."
     >
       <Button label="Try again" variant="secondary" onPress={onRetry} />
     </MessagePanel>

@@ -7,27 +7,27 @@ import { BoardPage } from './BoardPage';
 import { AccountStatusBanner } from '../account/AccountStatusBanner';
 import { SignInButton } from '../account/SignInButton';
 import { PodiumIllustration } from '../illustrations/PodiumIllustration';
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
 import { ScrollPage } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
+import { ThemedText } from '../ui/ThemedText';
 
 function SignInPrompt() {
   return (
-    <GradientCard style={styles.prompt}>
+    <HeroPanel style={styles.prompt}>
       <View aria-hidden style={styles.illustration}>
         <View style={StyleSheet.absoluteFill}>
           <PodiumIllustration />
         </View>
       </View>
-      <AppText role="heading" variant="heading" color="white" align="center">
+      <ThemedText role="heading" variant="heading" color="white" align="center">
         See where you rank
-      </AppText>
-      <AppText color="white" align="center" style={styles.message}>
+      </ThemedText>
+      <ThemedText color="white" align="center" style={styles.message}>
         Sign in to compare your reps with athletes worldwide, under a nickname or anonymously.
-      </AppText>
+      </ThemedText>
       <SignInButton variant="inverse" />
-    </GradientCard>
+    </HeroPanel>
   );
 }
 

@@ -9,7 +9,7 @@ import { fixedColors, gradients, radii, shadows, spacing } from '@/theme/tokens'
 
 import { BOARD_TEXTS } from './boardTexts';
 import { AVATAR_SIZES } from '../account/Avatar';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 interface PinnedRowProps {
   board: Board;
@@ -29,22 +29,22 @@ export function PinnedRow({ board, leaderboard: { rows, ownRow } }: PinnedRowPro
       style={styles.row}
     >
       <View style={styles.rank}>
-        <AppText variant="label" color="brandDeep" align="center" maxFontSizeMultiplier={1.2}>
+        <ThemedText variant="label" color="brandDeep" align="center" maxFontSizeMultiplier={1.2}>
           {ownRow ? formatRank(ownRow.rank) : '–'}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.text}>
-        <AppText variant="label" color="white" maxFontSizeMultiplier={1.4}>
+        <ThemedText variant="label" color="white" maxFontSizeMultiplier={1.4}>
           {addWordBreaks(displayName)}
-        </AppText>
-        <AppText variant="caption" color="white" maxFontSizeMultiplier={1.4}>
+        </ThemedText>
+        <ThemedText variant="caption" color="white" maxFontSizeMultiplier={1.4}>
           {caption}
-        </AppText>
+        </ThemedText>
       </View>
       {ownRow && (
-        <AppText variant="button" color="white" maxFontSizeMultiplier={1.2}>
+        <ThemedText variant="button" color="white" maxFontSizeMultiplier={1.2}>
           {formatInteger(ownRow.value)}
-        </AppText>
+        </ThemedText>
       )}
     </LinearGradient>
   );

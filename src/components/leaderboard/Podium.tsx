@@ -8,8 +8,8 @@ import { MEDAL_COLORS } from '@/theme/medals';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
 
 import { Avatar, AVATAR_SIZES } from '../account/Avatar';
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
+import { ThemedText } from '../ui/ThemedText';
 
 /** Indexes into the board's rows, from left to right. */
 const COLUMN_ORDER = [1, 0, 2];
@@ -29,9 +29,9 @@ function Step({ rank }: { rank: number }) {
     <View
       style={[styles.step, { minHeight: TOP_STEP_HEIGHT - (rank - 1) * STEP_HEIGHT_DIFFERENCE }]}
     >
-      <AppText variant="heading" color="white" align="center">
+      <ThemedText variant="heading" color="white" align="center">
         {rank}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }
@@ -49,12 +49,12 @@ function AthleteColumn({ row }: { row: LeaderboardRow }) {
           backgroundColor={medalColor}
         />
       </View>
-      <AppText variant="caption" color="white" align="center" maxFontSizeMultiplier={1.4}>
+      <ThemedText variant="caption" color="white" align="center" maxFontSizeMultiplier={1.4}>
         {addWordBreaks(row.displayName)}
-      </AppText>
-      <AppText variant="button" color="white" align="center" maxFontSizeMultiplier={1.2}>
+      </ThemedText>
+      <ThemedText variant="button" color="white" align="center" maxFontSizeMultiplier={1.2}>
         {formatInteger(row.value)}
-      </AppText>
+      </ThemedText>
       <Step rank={row.rank} />
     </View>
   );
@@ -72,15 +72,15 @@ function VacantColumn({ rank }: { rank: number }) {
 /** The first three rows of a board. Tied athletes stand on steps of the same height. */
 export function Podium({ title, subtitle, rows }: PodiumProps) {
   return (
-    <GradientCard style={styles.card}>
+    <HeroPanel style={styles.card}>
       <View>
-        <AppText role="heading" variant="overline" color="white" align="center">
+        <ThemedText role="heading" variant="overline" color="white" align="center">
           {title}
-        </AppText>
+        </ThemedText>
         {subtitle !== null && (
-          <AppText variant="caption" color="white" align="center">
+          <ThemedText variant="caption" color="white" align="center">
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <View style={styles.columns}>
@@ -93,7 +93,7 @@ export function Podium({ title, subtitle, rows }: PodiumProps) {
           );
         })}
       </View>
-    </GradientCard>
+    </HeroPanel>
   );
 }
 

@@ -10,7 +10,7 @@ import { TONES } from '@/theme/tones';
 import { createStyles, useColors } from '@/theme/useColors';
 
 import { Avatar } from '../account/Avatar';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 interface RankedRowProps {
   row: LeaderboardRow;
@@ -35,21 +35,21 @@ export const RankedRow = memo(function RankedRow({ row, isFirst, isLast }: Ranke
         row.isMe && styles.ownRow,
       ]}
     >
-      <AppText
+      <ThemedText
         variant="label"
         color={row.isMe ? 'primary' : 'textMuted'}
         align="center"
         style={styles.rank}
       >
         {row.rank}
-      </AppText>
+      </ThemedText>
       <Avatar
         displayName={row.displayName}
         color={row.isMe ? 'white' : tone.foreground}
         backgroundColor={row.isMe ? fixedColors.brand : colors[tone.background]}
       />
-      <AppText style={styles.name}>{addWordBreaks(row.displayName)}</AppText>
-      <AppText variant="label">{formatInteger(row.value)}</AppText>
+      <ThemedText style={styles.name}>{addWordBreaks(row.displayName)}</ThemedText>
+      <ThemedText variant="label">{formatInteger(row.value)}</ThemedText>
     </View>
   );
 });

@@ -11,7 +11,7 @@ import { useColors } from '@/theme/useColors';
 
 import { openSignIn } from '../account/SignInButton';
 import { ListCard } from '../ui/Card';
-import { ActionRow, ListRow } from '../ui/ListRow';
+import { ButtonListRow, ListRow } from '../ui/ListRow';
 
 function openChallengeBoard() {
   router.navigate({ pathname: '/leaderboard', params: { board: 'challenge' } });
@@ -22,7 +22,7 @@ function WorldRankRow({ state }: { state: WorldRankState }) {
   switch (state.status) {
     case 'ranked':
       return (
-        <ActionRow
+        <ButtonListRow
           icon={Trophy}
           tone="warning"
           title={`World rank #${formatRank(state.ownRow.rank)}`}
@@ -32,7 +32,7 @@ function WorldRankRow({ state }: { state: WorldRankState }) {
       );
     case 'signed-out':
       return (
-        <ActionRow
+        <ButtonListRow
           icon={Globe}
           title="See your world rank"
           subtitle="Sign in to post this challenge"
@@ -56,7 +56,7 @@ function WorldRankRow({ state }: { state: WorldRankState }) {
       );
     case 'unavailable':
       return (
-        <ActionRow
+        <ButtonListRow
           icon={Globe}
           title="Challenge posted"
           subtitle="See your rank on the leaderboard"

@@ -10,13 +10,13 @@ import { createStyles } from '@/theme/useColors';
 import { PlacementIllustration } from '../illustrations/PlacementIllustration';
 import { PodiumIllustration } from '../illustrations/PodiumIllustration';
 import { TrackingIllustration } from '../illustrations/TrackingIllustration';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { GradientCard } from '../ui/GradientCard';
-import { SwitchRow } from '../ui/ListRow';
+import { HeroPanel } from '../ui/HeroPanel';
+import { SwitchListRow } from '../ui/ListRow';
 import { navigateBack } from '../ui/navigation';
 import { ScrollPage } from '../ui/Page';
+import { ThemedText } from '../ui/ThemedText';
 
 const CARDS = [
   {
@@ -55,9 +55,9 @@ export function OnboardingScreen() {
   const footer = (
     <>
       {isLastCard && (
-        <AppText variant="caption" color="textMuted" align="center">
+        <ThemedText variant="caption" color="textMuted" align="center">
           Next, your phone asks for camera access.
-        </AppText>
+        </ThemedText>
       )}
       <View style={styles.actions}>
         {cardIndex > 0 && (
@@ -82,9 +82,9 @@ export function OnboardingScreen() {
   return (
     <ScrollPage footer={footer}>
       <View style={styles.header}>
-        <AppText variant="subheading" color="primary">
+        <ThemedText variant="subheading" color="primary">
           Upcount
-        </AppText>
+        </ThemedText>
         <View
           accessible
           role="img"
@@ -96,18 +96,18 @@ export function OnboardingScreen() {
           ))}
         </View>
       </View>
-      <GradientCard aria-hidden style={styles.card}>
+      <HeroPanel aria-hidden style={styles.card}>
         <View style={styles.illustration}>
           <Illustration />
         </View>
-      </GradientCard>
-      <AppText role="heading" variant="title">
+      </HeroPanel>
+      <ThemedText role="heading" variant="title">
         {title}
-      </AppText>
-      <AppText color="textMuted">{message}</AppText>
+      </ThemedText>
+      <ThemedText color="textMuted">{message}</ThemedText>
       {isLastCard && (
         <ListCard>
-          <SwitchRow
+          <SwitchListRow
             icon={VenetianMask}
             title="Anonymous"
             subtitle="Change it in Profile"

@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ScrollPage } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
+import { ThemedText } from '../ui/ThemedText';
 
 const TOPICS = [
   {
@@ -22,12 +22,12 @@ const TOPICS = [
   {
     icon: Smartphone,
     title: 'As a guest, nothing is sent',
-    text: 'Your sets and settings stay on this phone, in its own backups, and in any CSV file that you export. There are no ads and no analytics.',
+    text: 'Your sessions and settings stay on this phone, in its own backups, and in any CSV file that you export. There are no ads and no analytics.',
   },
   {
     icon: CloudUpload,
     title: 'If you sign in',
-    text: 'Upcount sends its server, on Google Firebase, your e-mail address, nickname and Anonymous choice, and each saved set: its type, date, times, side and rep count, each rep’s timing and angles, and why any attempt didn’t count. Your address also goes to the mail server that sends your code. Your IP address appears in the server’s request logs. A scrambled form of both addresses is kept for up to two days, to limit code requests.',
+    text: 'Upcount sends its server, on Google Firebase, your e-mail address, nickname and Anonymous choice, and each saved session: its type, date, times, side and rep count, each rep’s timing and angles, and why any attempt didn’t count. Your address also goes to the mail server that sends your code. Your IP address appears in the server’s request logs. A scrambled form of both addresses is kept for up to two days, to limit code requests.',
   },
   {
     icon: Users,
@@ -37,7 +37,7 @@ const TOPICS = [
   {
     icon: Trash,
     title: 'Deleting your account',
-    text: 'Delete account, in Profile, removes your address, nickname, sets and leaderboard entries from the server. You choose whether your sets stay on this phone.',
+    text: 'Delete account, in Profile, removes your address, nickname, sessions and leaderboard entries from the server. You choose whether your sessions stay on this phone.',
   },
 ];
 
@@ -49,11 +49,11 @@ export function PrivacyScreen() {
         <Card key={title}>
           <View style={styles.header}>
             <IconTile icon={icon} />
-            <AppText role="heading" variant="label" style={styles.title}>
+            <ThemedText role="heading" variant="label" style={styles.title}>
               {title}
-            </AppText>
+            </ThemedText>
           </View>
-          <AppText color="textMuted">{text}</AppText>
+          <ThemedText color="textMuted">{text}</ThemedText>
         </Card>
       ))}
     </ScrollPage>

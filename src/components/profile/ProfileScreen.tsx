@@ -7,7 +7,7 @@ import { IdentitySection } from '../account/IdentitySection';
 import { ExportCsvRow } from '../export/ExportCsvRow';
 import { RewardsGrid } from '../rewards/RewardsGrid';
 import { ListCard } from '../ui/Card';
-import { ActionRow } from '../ui/ListRow';
+import { ButtonListRow } from '../ui/ListRow';
 import { ScrollPage } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
 import { Section } from '../ui/Section';
@@ -22,7 +22,7 @@ export function ProfileScreen() {
       <Section title="Your data">
         <ListCard>
           <ExportCsvRow />
-          <ActionRow
+          <ButtonListRow
             icon={ShieldCheck}
             title="Privacy"
             subtitle="What leaves your phone"

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useAppStore, useServices } from '@/state/appContext';
 import { useSetReminderEnabled } from '@/state/reminders/useSetReminderEnabled';
 
-import { ListRow, SwitchRow } from '../ui/ListRow';
+import { ListRow, SwitchListRow } from '../ui/ListRow';
 
 export function ReminderRows() {
   const { TimePicker } = useServices();
@@ -13,7 +13,7 @@ export function ReminderRows() {
   const setReminderEnabled = useSetReminderEnabled();
   return (
     <>
-      <SwitchRow
+      <SwitchListRow
         icon={Bell}
         title="Daily reminder"
         subtitle="Only on days without a set"

@@ -8,7 +8,7 @@ import { spacing } from '@/theme/tokens';
 import { DailyGoalRow } from './DailyGoalRow';
 import { ReminderRows } from './ReminderRows';
 import { ListCard } from '../ui/Card';
-import { ListRow, SwitchRow } from '../ui/ListRow';
+import { ListRow, SwitchListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 
@@ -35,7 +35,7 @@ export function TrainingSettings() {
         </View>
         <DailyGoalRow />
         <ReminderRows />
-        <SwitchRow
+        <SwitchListRow
           icon={Sprout}
           title="Knee push-ups"
           subtitle="In free workouts. Not on leaderboards."

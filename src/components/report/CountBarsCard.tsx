@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { radii, spacing, type Colors } from '@/theme/tokens';
 import { createStyles, useColors } from '@/theme/useColors';
 
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { ThemedText } from '../ui/ThemedText';
 
 interface CountBarsCardProps {
   title: string;
@@ -18,9 +18,9 @@ export function CountBarsCard({ title, color, rows }: CountBarsCardProps) {
   const maxCount = Math.max(1, ...rows.map((row) => row.count));
   return (
     <Card>
-      <AppText role="heading" variant="label">
+      <ThemedText role="heading" variant="label">
         {title}
-      </AppText>
+      </ThemedText>
       {rows.map(({ label, count }) => (
         <View
           key={label}
@@ -30,10 +30,10 @@ export function CountBarsCard({ title, color, rows }: CountBarsCardProps) {
           style={styles.row}
         >
           <View style={styles.text}>
-            <AppText color="textMuted" style={styles.label}>
+            <ThemedText color="textMuted" style={styles.label}>
               {label}
-            </AppText>
-            <AppText variant="label">{count}</AppText>
+            </ThemedText>
+            <ThemedText variant="label">{count}</ThemedText>
           </View>
           <View style={styles.track}>
             <View

@@ -8,10 +8,10 @@ import type { SessionRecord } from '@/domain/session';
 
 import { CountBarsCard } from './CountBarsCard';
 import { RepChartCard } from './RepChartCard';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Section } from '../ui/Section';
+import { ThemedText } from '../ui/ThemedText';
 
 const SPLIT_SECONDS = SPLIT_DURATION_MS / 1000;
 
@@ -22,7 +22,7 @@ export function FormReportSection({ record }: { record: SessionRecord }) {
     <Section title="Form report">
       <Card style={styles.tip}>
         <IconTile icon={Lightbulb} tone="warning" />
-        <AppText style={styles.tipText}>{selectFormTip(report)}</AppText>
+        <ThemedText style={styles.tipText}>{selectFormTip(report)}</ThemedText>
       </Card>
       <RepChartCard report={report} />
       {splits && (

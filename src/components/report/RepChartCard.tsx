@@ -6,8 +6,8 @@ import { toDepthFraction } from '@/domain/workout/depth';
 import { radii, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
-import { AppText, type TextColor } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { ThemedText, type TextColor } from '../ui/ThemedText';
 
 const MAX_BAR_HEIGHT = 48;
 
@@ -48,12 +48,12 @@ export function RepChartCard({ report: { depthAngles, repDurationsMs } }: { repo
 
   return (
     <Card>
-      <AppText role="heading" variant="label">
+      <ThemedText role="heading" variant="label">
         Rep by rep
-      </AppText>
-      <AppText color="warning">
+      </ThemedText>
+      <ThemedText color="warning">
         Tempo: {formatSeconds(computeMean(repDurationsMs))} a rep, without rests
-      </AppText>
+      </ThemedText>
       <FlatList
         horizontal
         tabIndex={0}
@@ -62,18 +62,18 @@ export function RepChartCard({ report: { depthAngles, repDurationsMs } }: { repo
         keyExtractor={(_, index) => String(index)}
         windowSize={3}
       />
-      <AppText color="primary">
+      <ThemedText color="primary">
         Depth: elbows at {Math.round(computeMean(depthAngles))}° on average
-      </AppText>
+      </ThemedText>
     </Card>
   );
 }
 
 function ColumnLabel({ color, text }: { color: TextColor; text: string }) {
   return (
-    <AppText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+    <ThemedText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
       {text}
-    </AppText>
+    </ThemedText>
   );
 }
 

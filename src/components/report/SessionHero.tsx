@@ -7,18 +7,18 @@ import { fixedColors, spacing } from '@/theme/tokens';
 import type { TextVariant } from '@/theme/typography';
 
 import { PlankFigure } from '../illustrations/PlankFigure';
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
+import { ThemedText } from '../ui/ThemedText';
 
 const SIDE_LABELS = { left: 'Left', right: 'Right', mixed: 'Mixed' };
 
 export function SessionHero({ session }: { session: Session }) {
   const { mode, variant, reps, durationMs, side } = session;
   return (
-    <GradientCard>
-      <AppText variant="overline" color="white">
+    <HeroPanel>
+      <ThemedText variant="overline" color="white">
         {variant === 'knee' ? 'Knee push-ups' : WORKOUT_MODE_LABELS[mode]}
-      </AppText>
+      </ThemedText>
       <View style={styles.row}>
         <HeroMetric label="Reps" value={formatInteger(reps)} variant="display" />
         <Svg aria-hidden width={120} height={56} viewBox="0 0 200 92">
@@ -30,7 +30,7 @@ export function SessionHero({ session }: { session: Session }) {
         <HeroMetric label="Average per rep" value={formatSeconds(durationMs / reps)} />
         <HeroMetric label="Side" value={SIDE_LABELS[side]} />
       </View>
-    </GradientCard>
+    </HeroPanel>
   );
 }
 
@@ -43,12 +43,12 @@ interface HeroMetricProps {
 function HeroMetric({ label, value, variant = 'subheading' }: HeroMetricProps) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <AppText variant={variant} color="white">
+      <ThemedText variant={variant} color="white">
         {value}
-      </AppText>
-      <AppText variant="caption" color="white">
+      </ThemedText>
+      <ThemedText variant="caption" color="white">
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

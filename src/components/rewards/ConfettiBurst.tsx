@@ -9,9 +9,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { CONFETTI_COLORS } from '@/theme/badgeArtwork';
+import { CONFETTI_PALETTE } from '@/theme/badgeArtwork';
 
-const PIECE_COUNT = 30;
+const PARTICLE_COUNT = 30;
 const DURATION_MS = 2200;
 const SPREAD_RADIUS = 150;
 const FALL_DISTANCE = 160;
@@ -28,7 +28,7 @@ export function ConfettiBurst() {
 
   return (
     <View aria-hidden testID="confetti" style={styles.origin}>
-      {Array.from({ length: PIECE_COUNT }, (_, index) => (
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
         <ConfettiPiece key={index} index={index} progress={progress} />
       ))}
     </View>
@@ -37,8 +37,8 @@ export function ConfettiBurst() {
 
 function ConfettiPiece({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const angle = index * GOLDEN_ANGLE_RADIANS;
-  const finalRadius = SPREAD_RADIUS * Math.sqrt((index + 1) / PIECE_COUNT);
-  const backgroundColor = CONFETTI_COLORS[index % CONFETTI_COLORS.length];
+  const finalRadius = SPREAD_RADIUS * Math.sqrt((index + 1) / PARTICLE_COUNT);
+  const backgroundColor = CONFETTI_PALETTE[index % CONFETTI_PALETTE.length];
 
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();

@@ -7,7 +7,7 @@ import type { RewardDefinition } from '@/domain/history/rewards';
 import { spacing } from '@/theme/tokens';
 
 import { RewardBadge } from './RewardBadge';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 interface RewardRowProps {
   reward: RewardDefinition;
@@ -40,13 +40,13 @@ export function RewardRow({
       </Animated.View>
       <View style={styles.content}>
         <View>
-          <AppText variant="overline" color={isLocked ? 'textMuted' : 'primary'}>
+          <ThemedText variant="overline" color={isLocked ? 'textMuted' : 'primary'}>
             {status}
-          </AppText>
-          <AppText variant="subheading">{reward.title}</AppText>
-          <AppText variant="caption" color="textMuted">
+          </ThemedText>
+          <ThemedText variant="subheading">{reward.title}</ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {detail}
-          </AppText>
+          </ThemedText>
         </View>
         {children}
       </View>

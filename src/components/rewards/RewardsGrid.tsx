@@ -12,9 +12,9 @@ import { spacing } from '@/theme/tokens';
 import { RewardBadge } from './RewardBadge';
 import { RewardProgressBar } from './RewardProgressBar';
 import { RewardRow } from './RewardRow';
-import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
 import { Section } from '../ui/Section';
+import { ThemedText } from '../ui/ThemedText';
 
 const BADGE_SIZE = 64;
 const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.3;
@@ -59,17 +59,17 @@ function RewardCell({ reward }: { reward: Reward }) {
       style={[styles.cell, fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS && styles.wideCell]}
     >
       <RewardBadge reward={reward} size={BADGE_SIZE} isLocked={!unlockedAt} />
-      <AppText variant="caption" align="center">
+      <ThemedText variant="caption" align="center">
         {title}
-      </AppText>
+      </ThemedText>
       {!unlockedAt && (
         <View style={styles.progress}>
           <RewardProgressBar reward={reward} />
         </View>
       )}
-      <AppText variant="caption" color="textMuted" align="center">
+      <ThemedText variant="caption" color="textMuted" align="center">
         {detail}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -10,8 +10,8 @@ import { fixedColors, gradients, radii, spacing } from '@/theme/tokens';
 
 import { ConfettiBurst } from './ConfettiBurst';
 import { RewardRow } from './RewardRow';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { ThemedText } from '../ui/ThemedText';
 
 const UNLOCK_INTERVAL_MS = 250;
 
@@ -51,9 +51,9 @@ function PersonalBestBadge() {
     <Animated.View entering={ZoomIn}>
       <LinearGradient colors={gradients.gold} style={styles.personalBest}>
         <Trophy color={fixedColors.camera} size={20} strokeWidth={2.4} />
-        <AppText variant="button" color="camera" style={styles.label}>
+        <ThemedText variant="button" color="camera" style={styles.label}>
           New personal best
-        </AppText>
+        </ThemedText>
       </LinearGradient>
     </Animated.View>
   );

@@ -22,7 +22,7 @@ export function CrashScreen({ retry, children }: ErrorBoundaryProps & { children
       <MessagePanel
         illustration={<IconTile icon={TriangleAlert} tone="warning" size={72} />}
         title="Something went wrong"
-        message="Your workouts are still on this phone."
+        message="Your sessions are still on this phone."
       />
     </ScrollPage>
   );

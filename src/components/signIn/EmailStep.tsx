@@ -40,7 +40,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   return (
     <>
       <StepIntro icon={Mail} title="No password needed">
-        We’ll e-mail you a {CODE_LENGTH}-digit code. Your workouts come with you.
+        We’ll e-mail you a {CODE_LENGTH}-digit code. Your sessions come with you.
       </StepIntro>
       <FormTextField
         control={control}

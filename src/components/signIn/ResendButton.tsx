@@ -6,8 +6,8 @@ import { formatDuration } from '@/domain/format';
 import { useAppStore, useServices } from '@/state/appContext';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ThemedText } from '../ui/ThemedText';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -62,9 +62,9 @@ export function ResendButton({ email, initialCooldownMs, onSent, onError }: Rese
   if (remainingMs > 0) {
     return (
       <View style={styles.countdown}>
-        <AppText color="textMuted" align="center">
+        <ThemedText color="textMuted" align="center">
           Send a new code in {formatDuration(remainingMs)}
-        </AppText>
+        </ThemedText>
       </View>
     );
   }

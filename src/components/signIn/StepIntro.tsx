@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { fixedColors, spacing } from '@/theme/tokens';
 
-import { AppText } from '../ui/AppText';
-import { GradientCard } from '../ui/GradientCard';
+import { HeroPanel } from '../ui/HeroPanel';
+import { ThemedText } from '../ui/ThemedText';
 
 interface StepIntroProps {
   icon: LucideIcon;
@@ -16,15 +16,15 @@ interface StepIntroProps {
 /** Kept short, so that the field below it stays above the keyboard of a small phone. */
 export function StepIntro({ icon: Icon, title, children }: StepIntroProps) {
   return (
-    <GradientCard style={styles.card}>
+    <HeroPanel style={styles.card}>
       <View style={styles.titleRow}>
         <Icon color={fixedColors.white} size={22} strokeWidth={2.4} />
-        <AppText role="heading" variant="subheading" color="white" style={styles.title}>
+        <ThemedText role="heading" variant="subheading" color="white" style={styles.title}>
           {title}
-        </AppText>
+        </ThemedText>
       </View>
-      <AppText color="white">{children}</AppText>
-    </GradientCard>
+      <ThemedText color="white">{children}</ThemedText>
+    </HeroPanel>
   );
 }
 

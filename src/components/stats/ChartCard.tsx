@@ -13,9 +13,9 @@ import { spacing } from '@/theme/tokens';
 
 import { ChartScrubber } from './ChartScrubber';
 import type { PlotProps } from './plotLayout';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { ThemedText } from '../ui/ThemedText';
 
 interface ChartCardProps {
   accessibilityLabel: string;
@@ -48,8 +48,8 @@ export function ChartCard({ accessibilityLabel, Plot, points, period, pageSize }
     <Card>
       <View style={styles.header}>
         <View style={styles.value}>
-          <AppText color="textMuted">{dateText}</AppText>
-          <AppText variant="heading">{repsText}</AppText>
+          <ThemedText color="textMuted">{dateText}</ThemedText>
+          <ThemedText variant="heading">{repsText}</ThemedText>
         </View>
         {points.length > pageSize && (
           <>

@@ -11,7 +11,7 @@ import { fixedColors, radii, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
 import { describeSession, SessionRowContent } from './SessionRowContent';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -64,9 +64,9 @@ function DeleteIndicator() {
   return (
     <View aria-hidden style={styles.deleteIndicator}>
       <Trash color={fixedColors.white} size={20} />
-      <AppText variant="caption" color="white">
+      <ThemedText variant="caption" color="white">
         Delete
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -5,14 +5,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount, formatInteger, WORKOUT_MODE_LABELS } from '@/domain/format';
-import { formatSessionStart, VARIANT_LABELS } from '@/domain/history/labels';
+import { formatSessionStart } from '@/domain/history/labels';
 import type { Session } from '@/domain/session';
 import { radii, spacing } from '@/theme/tokens';
 import { TONES } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
-import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
+import { ThemedText } from '../ui/ThemedText';
 
 const SYNC_INDICATORS = {
   local: { label: 'On this phone', Icon: Smartphone, color: 'textMuted' },
@@ -21,6 +21,7 @@ const SYNC_INDICATORS = {
   rejected: { label: 'Not ranked', Icon: Ban, color: 'danger' },
 } as const;
 
+const KNEE_LABEL = 'Knee';
 const MODE_TONES = { free: TONES.primary, challenge: TONES.warning };
 
 /** The row's text in the order that a screen reader speaks it. */
@@ -28,7 +29,7 @@ export function describeSession(session: Session, today: string): string {
   return [
     formatCount(session.reps, 'rep'),
     WORKOUT_MODE_LABELS[session.mode],
-    ...(session.variant === 'knee' ? [VARIANT_LABELS.knee] : []),
+    ...(session.variant === 'knee' ? [KNEE_LABEL] : []),
     formatSessionStart(session, today),
     SYNC_INDICATORS[session.syncState].label,
   ].join(', ');
@@ -41,27 +42,27 @@ export function SessionRowContent({ session, today }: { session: Session; today:
   return (
     <View style={styles.row}>
       <View style={[styles.reps, { backgroundColor: colors[tone.background] }]}>
-        <AppText variant="button" color={tone.foreground}>
+        <ThemedText variant="button" color={tone.foreground}>
           {formatInteger(session.reps)}
-        </AppText>
-        <AppText variant="caption" color={tone.foreground} style={styles.unit}>
+        </ThemedText>
+        <ThemedText variant="caption" color={tone.foreground} style={styles.unit}>
           {session.reps === 1 ? 'rep' : 'reps'}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.text}>
         <View style={styles.line}>
-          <AppText variant="label">{WORKOUT_MODE_LABELS[session.mode]}</AppText>
-          {session.variant === 'knee' && <Chip label={VARIANT_LABELS.knee} />}
+          <ThemedText variant="label">{WORKOUT_MODE_LABELS[session.mode]}</ThemedText>
+          {session.variant === 'knee' && <Chip label={KNEE_LABEL} />}
         </View>
         <View style={[styles.line, styles.details]}>
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {formatSessionStart(session, today)}
-          </AppText>
+          </ThemedText>
           <View style={styles.sync}>
             <sync.Icon color={colors[sync.color]} size={14} strokeWidth={2.2} />
-            <AppText variant="caption" color={sync.color}>
+            <ThemedText variant="caption" color={sync.color}>
               {sync.label}
-            </AppText>
+            </ThemedText>
           </View>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { getSlotCenter } from './plotLayout';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const LABEL_WIDTH = 56;
 
@@ -17,7 +17,7 @@ export function XAxisLabels({ labels, slotWidth }: XAxisLabelsProps) {
     if ((labels.length - 1 - index) % labelInterval !== 0) return null;
     const left = getSlotCenter(index, slotWidth) - LABEL_WIDTH / 2;
     return (
-      <AppText
+      <ThemedText
         key={index}
         variant="caption"
         color="textMuted"
@@ -26,7 +26,7 @@ export function XAxisLabels({ labels, slotWidth }: XAxisLabelsProps) {
         style={[styles.label, { left }]}
       >
         {label}
-      </AppText>
+      </ThemedText>
     );
   });
 }

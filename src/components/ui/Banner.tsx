@@ -6,7 +6,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { TONES, type ColorTone } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
@@ -27,10 +27,10 @@ export function Banner({ icon: Icon, title, message, tone = 'warning', children 
       <View style={styles.row}>
         <Icon color={colors[foreground]} size={20} strokeWidth={2.4} />
         <View style={styles.text}>
-          <AppText variant="label" color={foreground}>
+          <ThemedText variant="label" color={foreground}>
             {title}
-          </AppText>
-          {message !== undefined && <AppText>{message}</AppText>}
+          </ThemedText>
+          {message !== undefined && <ThemedText>{message}</ThemedText>}
         </View>
       </View>
       {children}

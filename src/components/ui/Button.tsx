@@ -6,7 +6,7 @@ import { useServices } from '@/state/appContext';
 import { fixedColors, gradients, radii, shadows, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
-import { AppText, useTextColor, type TextColor } from './AppText';
+import { ThemedText, useTextColor, type TextColor } from './ThemedText';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -15,7 +15,7 @@ const LABEL_COLORS = {
   tonal: 'primary',
   /** For a hero card or the camera. */
   inverse: 'brandDeep',
-  /** A quiet button for the camera. */
+  /** A low-emphasis button for the camera. */
   overlay: 'white',
   danger: 'white',
   text: 'primary',
@@ -70,14 +70,14 @@ export function Button({
       <View style={styles.content}>
         {isLoading && <ActivityIndicator aria-hidden color={iconColor} />}
         {Icon && !isLoading && <Icon color={iconColor} size={20} strokeWidth={2.4} />}
-        <AppText
+        <ThemedText
           variant={size === 'small' ? 'label' : 'button'}
           color={LABEL_COLORS[variant]}
           align="center"
           style={styles.label}
         >
           {label}
-        </AppText>
+        </ThemedText>
       </View>
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { TONES, type ColorTone } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 interface ChipProps {
   label: string;
@@ -19,9 +19,9 @@ export function Chip({ label, tone = 'neutral', icon: Icon }: ChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {Icon && <Icon color={colors[foreground]} size={14} strokeWidth={2.4} />}
-      <AppText variant="caption" color={foreground} style={styles.label}>
+      <ThemedText variant="caption" color={foreground} style={styles.label}>
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { useAppStore } from '@/state/appContext';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { ThemedText } from './ThemedText';
 
 /** Renders the dialog store's open dialog. Mounted once, at the root. */
 export function DialogOutlet() {
@@ -25,12 +25,12 @@ export function DialogOutlet() {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.container} bounces={false}>
         <View style={styles.dialog} onAccessibilityEscape={() => closeDialog(null)}>
-          <AppText role="heading" variant="subheading" align="center">
+          <ThemedText role="heading" variant="subheading" align="center">
             {dialog.title}
-          </AppText>
-          <AppText color="textMuted" align="center" style={styles.message}>
+          </ThemedText>
+          <ThemedText color="textMuted" align="center" style={styles.message}>
             {dialog.message}
-          </AppText>
+          </ThemedText>
           {dialog.actions.map((action) => (
             <Button
               key={action.id}

@@ -7,8 +7,8 @@ import { fixedColors, radii, spacing } from '@/theme/tokens';
 import type { ColorTone } from '@/theme/tones';
 import { useColors } from '@/theme/useColors';
 
-import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 interface RowProps {
@@ -30,13 +30,13 @@ export function ListRow({
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <AppText variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+        <ThemedText variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
-        </AppText>
+        </ThemedText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {subtitle}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       {children}
@@ -44,12 +44,12 @@ export function ListRow({
   );
 }
 
-interface ActionRowProps extends RowProps {
+interface ButtonListRowProps extends RowProps {
   onPress: () => void;
   isLoading?: boolean;
 }
 
-export function ActionRow({ onPress, isLoading = false, ...rowProps }: ActionRowProps) {
+export function ButtonListRow({ onPress, isLoading = false, ...rowProps }: ButtonListRowProps) {
   const colors = useColors();
   return (
     <Touchable
@@ -70,14 +70,14 @@ export function ActionRow({ onPress, isLoading = false, ...rowProps }: ActionRow
   );
 }
 
-interface SwitchRowProps extends RowProps {
+interface SwitchListRowProps extends RowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
 
 /** The whole row is the switch, so that its target is larger than the platform's control. */
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchListRow({ value, onChange, isDisabled, ...rowProps }: SwitchListRowProps) {
   const colors = useColors();
   return (
     <Touchable

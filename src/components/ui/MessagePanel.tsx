@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 interface MessagePanelProps {
   /** A drawing, or an `IconTile` of size 72. */
@@ -20,12 +20,12 @@ export function MessagePanel({ illustration, title, message, children }: Message
     <View style={styles.panel}>
       {illustration}
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
+        <ThemedText role="heading" variant="heading" align="center">
           {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
+        </ThemedText>
+        <ThemedText color="textMuted" align="center">
           {message}
-        </AppText>
+        </ThemedText>
       </View>
       {children}
     </View>

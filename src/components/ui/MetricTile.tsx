@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import type { ColorTone } from '@/theme/tones';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+import { ThemedText } from './ThemedText';
 
 interface MetricTileProps {
   label: string;
@@ -22,10 +22,10 @@ export function MetricTile({ label, value, icon, tone }: MetricTileProps) {
     <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
       <View>
-        <AppText variant="heading">{value}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="heading">{value}</ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {label}
-        </AppText>
+        </ThemedText>
       </View>
     </Card>
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigation';
+import { ThemedText } from './ThemedText';
 
 interface PageHeaderProps {
   title: string;
@@ -24,10 +24,10 @@ export function PageHeader({ title, caption, hasBackButton = false, children }: 
         <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigateBack} />
       )}
       <View style={styles.text}>
-        {caption !== undefined && <AppText color="textMuted">{caption}</AppText>}
-        <AppText role="heading" variant={hasBackButton ? 'heading' : 'title'}>
+        {caption !== undefined && <ThemedText color="textMuted">{caption}</ThemedText>}
+        <ThemedText role="heading" variant={hasBackButton ? 'heading' : 'title'}>
           {title}
-        </AppText>
+        </ThemedText>
       </View>
       {children}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 
 interface SectionProps {
   title: string;
@@ -16,10 +16,10 @@ export function Section({ title, note, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <AppText role="heading" variant="subheading">
+        <ThemedText role="heading" variant="subheading">
           {title}
-        </AppText>
-        {note !== undefined && <AppText color="textMuted">{note}</AppText>}
+        </ThemedText>
+        {note !== undefined && <ThemedText color="textMuted">{note}</ThemedText>}
       </View>
       {children}
     </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radii, shadows, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 interface SegmentedTabsProps<Value extends string> {
@@ -32,14 +32,14 @@ export function SegmentedTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText
+            <ThemedText
               variant={options.length > 3 ? 'caption' : 'body'}
               color={isSelected ? 'text' : 'textMuted'}
               align="center"
               maxFontSizeMultiplier={1.3}
             >
               {option.label}
-            </AppText>
+            </ThemedText>
           </Touchable>
         );
       })}

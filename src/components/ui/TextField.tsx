@@ -5,7 +5,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { typography } from '@/theme/typography';
 import { createStyles, useColors } from '@/theme/useColors';
 
-import { AppText } from './AppText';
+import { ThemedText } from './ThemedText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
@@ -32,7 +32,7 @@ export function TextField({
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+      <ThemedText variant="label">{label}</ThemedText>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={1.6}
@@ -49,14 +49,14 @@ export function TextField({
         {...props}
       />
       {hasError && (
-        <AppText role="alert" color="danger">
+        <ThemedText role="alert" color="danger">
           {error}
-        </AppText>
+        </ThemedText>
       )}
       {!hasError && hint !== undefined && (
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           {hint}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

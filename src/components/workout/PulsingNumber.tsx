@@ -10,7 +10,7 @@ import Animated, {
 import { spacing } from '@/theme/tokens';
 
 import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 /** Font size times digit count must stay under this for the number to fit the landscape panel. */
 const MAX_DIGITS_SIZE = 360;
@@ -27,7 +27,7 @@ export function PulsingNumber({ value, testID }: { value: number; testID: string
 
   return (
     <Animated.View style={[styles.number, scaleStyle]}>
-      <AppText
+      <ThemedText
         testID={testID}
         variant="giant"
         color="white"
@@ -35,7 +35,7 @@ export function PulsingNumber({ value, testID }: { value: number; testID: string
         style={[styles.text, value >= 100 && { fontSize: MAX_DIGITS_SIZE / String(value).length }]}
       >
         {value}
-      </AppText>
+      </ThemedText>
     </Animated.View>
   );
 }

@@ -8,11 +8,11 @@ import { fixedColors, radii, spacing } from '@/theme/tokens';
 
 import { PulsingNumber } from './PulsingNumber';
 import { SetupPrompt } from './SetupPrompt';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const POSITION_LABELS = { idle: '–', up: 'Up', down: 'Down' };
 const SIDE_LABELS = { left: 'L', right: 'R' };
-const FINAL_SECONDS = 10;
+const TIMER_WARNING_SECONDS = 10;
 
 /** The figures that are read from 2 m: setup status, then countdown, then count and timer. */
 export function Scoreboard({ store }: { store: WorkoutStore }) {
@@ -21,9 +21,9 @@ export function Scoreboard({ store }: { store: WorkoutStore }) {
   if (view.countdownSeconds !== null) {
     return (
       <View>
-        <AppText variant="display" color="accent" align="center">
+        <ThemedText variant="display" color="accent" align="center">
           Ready
-        </AppText>
+        </ThemedText>
         <PulsingNumber testID="countdown" value={view.countdownSeconds} />
       </View>
     );
@@ -46,19 +46,22 @@ function Indicators({ view: { challengeSeconds, position, side } }: { view: Work
           aria-label={`${formatCount(challengeSeconds, 'second')} left`}
           style={[styles.indicator, styles.timer]}
         >
-          <AppText variant="display" color={challengeSeconds <= FINAL_SECONDS ? 'gold' : 'white'}>
+          <ThemedText
+            variant="display"
+            color={challengeSeconds <= TIMER_WARNING_SECONDS ? 'gold' : 'white'}
+          >
             {challengeSeconds}
-          </AppText>
+          </ThemedText>
         </View>
       )}
       <View style={[styles.indicator, styles.position, position === 'down' && styles.down]}>
-        <AppText
+        <ThemedText
           testID="position"
           variant="indicator"
           color={position === 'down' ? 'camera' : 'white'}
         >
           {POSITION_LABELS[position]}
-        </AppText>
+        </ThemedText>
       </View>
       <View
         accessible
@@ -66,9 +69,9 @@ function Indicators({ view: { challengeSeconds, position, side } }: { view: Work
         aria-label={`Detected side: ${side ?? 'none'}`}
         style={styles.indicator}
       >
-        <AppText testID="side" variant="indicator" color="white">
+        <ThemedText testID="side" variant="indicator" color="white">
           {side ? SIDE_LABELS[side] : '–'}
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   );

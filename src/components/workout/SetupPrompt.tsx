@@ -6,7 +6,7 @@ import type { WorkoutView } from '@/domain/workout/workoutView';
 import { spacing } from '@/theme/tokens';
 
 import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const STARTING_MESSAGE = {
   title: 'Starting…',
@@ -22,20 +22,20 @@ export function SetupPrompt({
   useWorkoutAnnouncement(title);
   return (
     <View style={styles.prompt}>
-      <AppText variant="overline" color={isPaused ? 'gold' : 'accent'} align="center">
+      <ThemedText variant="overline" color={isPaused ? 'gold' : 'accent'} align="center">
         {isPaused ? `Paused at ${formatCount(repCount, 'rep')}` : WORKOUT_MODE_LABELS[mode]}
-      </AppText>
-      <AppText
+      </ThemedText>
+      <ThemedText
         role="heading"
         variant="display"
         color={setupStatus === 'holding' ? 'accent' : 'white'}
         align="center"
       >
         {title}
-      </AppText>
-      <AppText color="white" align="center" maxFontSizeMultiplier={1.3}>
+      </ThemedText>
+      <ThemedText color="white" align="center" maxFontSizeMultiplier={1.3}>
         {hint}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

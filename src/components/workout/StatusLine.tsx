@@ -7,7 +7,7 @@ import type { WorkoutStore } from '@/state/workout/workoutStore';
 import { fixedColors, radii, spacing } from '@/theme/tokens';
 
 import { useWorkoutAnnouncement } from './useWorkoutAnnouncement';
-import { AppText } from '../ui/AppText';
+import { ThemedText } from '../ui/ThemedText';
 
 const KIND_COLORS = {
   warning: { background: 'gold', text: 'camera' },
@@ -28,13 +28,13 @@ export function StatusLine({ store }: { store: WorkoutStore }) {
       testID="status-line"
       style={[styles.line, { backgroundColor: fixedColors[colors.background] }]}
     >
-      <AppText variant="title" color={colors.text} align="center">
+      <ThemedText variant="title" color={colors.text} align="center">
         {message.text}
-      </AppText>
+      </ThemedText>
       {message.hint !== undefined && (
-        <AppText variant="label" color={colors.text} align="center">
+        <ThemedText variant="label" color={colors.text} align="center">
           {message.hint}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const MONTHS_PER_YEAR = 12;
 
 /** Returns `YYYY-MM-DD` in the device's time zone. The fixed locale keeps the digits ASCII. */

@@ -1,12 +1,10 @@
 import moment from 'moment';
 
 import { formatInteger } from '../format';
-import type { PushUpVariant, Session } from '../session';
+import type { Session } from '../session';
 import { toDayNumber, toLocalDate } from './dates';
 import type { Period } from './periodTotals';
 import type { Reward, RewardDefinition } from './rewards';
-
-export const VARIANT_LABELS: Record<PushUpVariant, string> = { standard: 'Standard', knee: 'Knee' };
 
 /** Formats a `YYYY-MM-DD` date with a moment `pattern`. */
 export function formatDate(date: string, pattern: string): string {

@@ -1,7 +1,6 @@
 import { unparse } from 'papaparse';
 
 import type { Session } from '../session';
-import { VARIANT_LABELS } from './labels';
 
 const COLUMNS: Record<string, (session: Session) => string | number> = {
   id: (session) => session.id,
@@ -9,7 +8,7 @@ const COLUMNS: Record<string, (session: Session) => string | number> = {
   ended_at_utc: (session) => session.endedAt,
   local_date: (session) => session.localDate,
   mode: (session) => session.mode,
-  variant: (session) => VARIANT_LABELS[session.variant],
+  variant: (session) => session.variant,
   reps: (session) => session.reps,
   duration_seconds: (session) => session.durationMs / 1000,
   seconds_per_rep: (session) => Math.round(session.durationMs / session.reps) / 1000,

@@ -23,7 +23,7 @@ export function markDayActive(lengths: StreakLengths, dayNumber: number): void {
   }
 }
 
-/** A streak is alive while its last day is yesterday or later. */
+/** A streak is current while its last day is yesterday or later. */
 export function getCurrentStreak(
   lengths: StreakLengths,
   { lastActiveDate, today }: { lastActiveDate: string | null; today: string },

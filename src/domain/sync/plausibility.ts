@@ -1,9 +1,10 @@
+import { MS_PER_DAY } from '../history/dates';
 import { CHALLENGE_DURATION_MS, MIN_REP_DURATION_MS, type Session } from '../session';
 
 /** The server rejects a session that would take an athlete's UTC day past this total. */
-export const MAX_DAILY_REPS = 5000;
+export const MAX_REPS_PER_UTC_DAY = 5000;
 const MAX_CHALLENGE_REPS = 90;
-const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = MS_PER_DAY;
 
 type SessionResult = Pick<Session, 'mode' | 'reps' | 'durationMs'>;
 type SessionTiming = Pick<Session, 'mode' | 'durationMs' | 'startedAt' | 'endedAt'>;

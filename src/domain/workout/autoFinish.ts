@@ -1,4 +1,4 @@
-import { MIN_JOINT_CONFIDENCE } from '../counting/thresholds';
+import { isJointVisible } from '../counting/posture';
 import type { BodySide, PoseFrame } from '../pose';
 import type { WorkoutState } from './workoutState';
 
@@ -37,7 +37,7 @@ function isOnFloor(frame: PoseFrame, side: BodySide): boolean {
   return BODY_SEGMENTS.some(([startName, endName]) => {
     const start = frame[side][startName];
     const end = frame[side][endName];
-    const isVisible = Math.min(start.confidence, end.confidence) >= MIN_JOINT_CONFIDENCE;
+    const isVisible = isJointVisible(start) && isJointVisible(end);
     return isVisible && Math.abs(end.x - start.x) * frame.aspectRatio > Math.abs(end.y - start.y);
   });
 }

@@ -1,4 +1,5 @@
-import { MIN_JOINT_CONFIDENCE } from '../counting/thresholds';
+import type { Point } from '../counting/geometry';
+import { isJointVisible } from '../counting/posture';
 import {
   BODY_SIDES,
   JOINT_NAMES,
@@ -7,11 +8,6 @@ import {
   type JointName,
   type PoseFrame,
 } from '../pose';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 /** In points from the top left of the preview. */
 export interface Skeleton {
@@ -44,7 +40,6 @@ export function projectSkeleton(frame: PoseFrame, options: SkeletonOptions): Ske
   const { previewSize, isMirrored, side, faultyJoint } = options;
   const imageWidth = Math.min(previewSize.width, previewSize.height * frame.aspectRatio);
   const imageHeight = imageWidth / frame.aspectRatio;
-  const isVisible = (joint: Joint) => joint.confidence >= MIN_JOINT_CONFIDENCE;
   const projectJoint = ({ x, y }: Joint): Point => ({
     x: previewSize.width / 2 + (isMirrored ? 0.5 - x : x - 0.5) * imageWidth,
     y: previewSize.height / 2 + (y - 0.5) * imageHeight,
@@ -54,12 +49,12 @@ export function projectSkeleton(frame: PoseFrame, options: SkeletonOptions): Ske
   const projectJoints = (names: readonly JointName[]) =>
     drawnSides
       .flatMap((joints) => names.map((name) => joints[name]))
-      .filter(isVisible)
+      .filter(isJointVisible)
       .map(projectJoint);
   return {
     boneEnds: drawnSides
       .flatMap((joints) => BONES.map(([start, end]) => [joints[start], joints[end]]))
-      .filter((ends) => ends.every(isVisible))
+      .filter((ends) => ends.every(isJointVisible))
       .flat()
       .map(projectJoint),
     joints: projectJoints(JOINT_NAMES),

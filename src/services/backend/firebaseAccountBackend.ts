@@ -31,7 +31,7 @@ export function createFirebaseAccountBackend(
         return await request(clients);
       } catch (error) {
         if (!hasErrorCode(error, TOKEN_REFUSED_CODES)) throw error;
-        // The SDK judges expiry by the phone's clock, which can be wrong, so force a refresh.
+        // The SDK computes expiry from the phone's clock, which can be wrong, so force a refresh.
         await user.getIdToken(true);
         return request(clients);
       }

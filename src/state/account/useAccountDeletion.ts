@@ -6,17 +6,17 @@ import { getErrorMessage } from './errorMessages';
 const DELETION_DIALOG = {
   title: 'Delete your account?',
   message:
-    'Your nickname, leaderboard entries and backed-up workouts are removed for good. You can keep your workouts on this phone as a guest.',
+    'Your nickname, leaderboard entries and backed-up sessions are removed for good. You can keep your sessions on this phone as a guest.',
   actions: [
-    { id: 'keep', label: 'Delete, keep workouts', isDestructive: true },
+    { id: 'keep', label: 'Delete, keep sessions', isDestructive: true },
     { id: 'erase', label: 'Delete everything', isDestructive: true },
   ],
   dismissLabel: 'Cancel',
 } as const;
 
 const LOCAL_DATA_DIALOG = {
-  title: 'Keep your workouts?',
-  message: 'The account is gone, so workouts erased from this phone can’t be restored.',
+  title: 'Keep your sessions?',
+  message: 'The account is gone, so sessions erased from this phone can’t be restored.',
   actions: [
     { id: 'keep', label: 'Keep as a guest' },
     { id: 'erase', label: 'Erase them', isDestructive: true },

@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { toLocalDate } from '@/domain/history/dates';
+import { summarizeHistory, type HistoryFigures } from '@/domain/history/historyFigures';
 import {
   appendSession,
   buildHistoryIndex,
   previewAchievements,
   type Achievements,
 } from '@/domain/history/historyIndex';
-import { summarizeHistory, type HistorySummary } from '@/domain/history/historySummary';
 import type { Session } from '@/domain/session';
 import type { Clock, DeviceServices, Unsubscribe } from '@/services/deviceServices';
 import type { SessionChange, SessionRepository } from '@/services/sessions/sessionRepository';
@@ -17,7 +17,7 @@ import type { ProfileStore } from '../profileStore';
 
 const MS_PER_MINUTE = 60_000;
 
-export interface HistoryState extends HistorySummary {
+export interface HistoryState extends HistoryFigures {
   /** The active profile's sessions, oldest first. */
   sessions: readonly Session[];
   /** Returns what saving `session` would earn: nothing when it is already saved. */

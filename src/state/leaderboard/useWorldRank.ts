@@ -10,7 +10,7 @@ export type WorldRankState =
   | { status: 'ranked'; ownRow: LeaderboardRow }
   | { status: 'rejected' | 'signed-out' | 'waiting' | 'offline' | 'unavailable' };
 
-/** The athlete's rank on the 1-minute board once `sessionId` has synced. `null` if it is gone. */
+/** The athlete's rank on the 1-minute board once `sessionId` has synced. `null` once deleted. */
 export function useWorldRank(sessionId: string): WorldRankState | null {
   const { leaderboardQueries, sessionRepository } = useAppContext();
   const accountId = useAppStore('profile', (state) => state.profile.id);

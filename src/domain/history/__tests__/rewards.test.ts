@@ -1,6 +1,6 @@
 import { createRecordAt } from '../../../../test/support/historyRecords';
+import { summarizeHistory } from '../historyFigures';
 import { buildHistoryIndex, previewAchievements } from '../historyIndex';
-import { summarizeHistory } from '../historySummary';
 import { findLatestReward, findNextReward } from '../rewards';
 
 function createJuneSession(dayOfMonth, overrides = {}) {

@@ -22,13 +22,13 @@ test('the export has a header and one row for each session', () => {
 
   expect(formatSessionsCsv([first, second]).split('\r\n')).toEqual([
     'id,started_at_utc,ended_at_utc,local_date,mode,variant,reps,duration_seconds,seconds_per_rep,side,sync_state',
-    `${first.id},2025-06-01T23:00:00.000Z,2025-06-01T23:01:00.000Z,2025-06-02,free,Standard,10,60,6,left,local`,
-    `${second.id},2025-06-03T11:00:00.000Z,2025-06-03T11:01:00.000Z,2025-06-03,challenge,Standard,35,60,1.714,mixed,synced`,
+    `${first.id},2025-06-01T23:00:00.000Z,2025-06-01T23:01:00.000Z,2025-06-02,free,standard,10,60,6,left,local`,
+    `${second.id},2025-06-03T11:00:00.000Z,2025-06-03T11:01:00.000Z,2025-06-03,challenge,standard,35,60,1.714,mixed,synced`,
   ]);
 });
 
 test('a knee session is labelled', () => {
-  expect(exportRow({ variant: 'knee' }).variant).toBe('Knee');
+  expect(exportRow({ variant: 'knee' }).variant).toBe('knee');
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the cell %s cannot run as a formula', (text) => {

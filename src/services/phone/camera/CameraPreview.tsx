@@ -16,7 +16,7 @@ interface CameraPreviewProps extends PoseCameraPreviewProps {
   resources: PipelineResources;
 }
 
-const TARGET_FPS = 30;
+const CAPTURE_FPS = 30;
 
 /** The session may recover from any other error. If it does not, the frame watchdog reports it. */
 const FAILURES_BY_ERROR_CODE: Partial<Record<string, CameraFailure>> = {
@@ -36,7 +36,7 @@ export function CameraPreview({
   onFailure,
 }: CameraPreviewProps) {
   const device = useCameraDevice(facing);
-  const format = useCameraFormat(device, [{ videoResolution: CAPTURE_SIZE }, { fps: TARGET_FPS }]);
+  const format = useCameraFormat(device, [{ videoResolution: CAPTURE_SIZE }, { fps: CAPTURE_FPS }]);
   const [previewOrientation, setPreviewOrientation] = useState<Orientation>();
   const pipeline = useMemo(
     () => device && createPosePipeline(resources, device),
@@ -64,7 +64,7 @@ export function CameraPreview({
       resizeMode="contain"
       device={device}
       format={format}
-      fps={Math.min(TARGET_FPS, format.maxFps)}
+      fps={Math.min(CAPTURE_FPS, format.maxFps)}
       isActive={isActive}
       frameProcessor={pipeline.frameProcessor}
       // The resize plugin reads only uncompressed buffers.

@@ -8,7 +8,7 @@ import { createRecordStorage, type KeyValueStorage } from '@/lib/storage';
 import { MODEL_INPUT_BYTE_LENGTH } from './modelInput';
 import modelAssetId from '../../../../assets/models/movenet-lightning.tflite';
 
-const DELEGATE_TIMEOUT_MS = 5000;
+const DELEGATE_LOAD_TIMEOUT_MS = 5000;
 const DELEGATE_FAILURE_COUNT_KEY = 'camera/delegateFailureCount';
 const MAX_DELEGATE_FAILURE_COUNT = 2;
 
@@ -30,8 +30,8 @@ async function loadDelegatedModel(url: string): Promise<TfliteModel> {
 function loadDelegatedModelWithTimeout(url: string): Promise<TfliteModel> {
   return new Promise((resolve, reject) => {
     const timeout = setTimeout(
-      () => reject(new Error(`The delegate did not load within ${DELEGATE_TIMEOUT_MS} ms`)),
-      DELEGATE_TIMEOUT_MS,
+      () => reject(new Error(`The delegate did not load within ${DELEGATE_LOAD_TIMEOUT_MS} ms`)),
+      DELEGATE_LOAD_TIMEOUT_MS,
     );
     loadDelegatedModel(url)
       .then(resolve, reject)

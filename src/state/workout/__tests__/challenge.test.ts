@@ -106,7 +106,7 @@ test.each([
   },
 );
 
-test('the countdown is whole when the camera’s clock stopped during a pause in setup', () => {
+test('the countdown lasts 3 s when the camera’s clock stopped during a pause in setup', () => {
   const workout = createWorkoutHarness(CHALLENGE);
   workout.playMovements(holdPose(200));
   workout.store.getState().handleBackground();

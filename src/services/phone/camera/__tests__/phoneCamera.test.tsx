@@ -138,7 +138,7 @@ describe('reports a failure', () => {
     expect(preview.onFailure.mock.calls).toEqual([['busy']]);
   });
 
-  it('when frames stop because the permission is gone', async () => {
+  it('when frames stop because the permission was revoked', async () => {
     const { onFailure } = await renderPreview(camera);
     nativeCameraModule.getCameraPermissionStatus.mockReturnValue('denied');
 

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { fixedColors, gradients, radii, spacing } from '@/theme/tokens';
 
 /** The green hero of a screen. Text on it is `white`, and buttons are `inverse`. */
-export function GradientCard({ style, children, ...props }: ViewProps) {
+export function HeroPanel({ style, children, ...props }: ViewProps) {
   return (
     <LinearGradient
       colors={gradients.hero}

@@ -6,26 +6,26 @@ import { useColors } from '@/theme/useColors';
 
 export type TextColor = keyof Colors | keyof typeof fixedColors;
 
-interface AppTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: 'center' | 'right';
 }
 
-const MAX_FONT_SCALE = 2;
+const MAX_FONT_MULTIPLIER = 2;
 /** With large text on, a font stops growing at this size so that words still fit a small phone. */
 const MAX_SCALED_FONT_SIZE = 36;
 
-export function AppText({
+export function ThemedText({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...props
-}: AppTextProps) {
+}: ThemedTextProps) {
   const textColor = useTextColor(color);
   const fontScaleLimit = Math.min(
-    MAX_FONT_SCALE,
+    MAX_FONT_MULTIPLIER,
     MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
   );
   return (

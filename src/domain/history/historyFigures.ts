@@ -5,7 +5,7 @@ import { REWARD_DEFINITIONS, type Reward } from './rewards';
 import { getCurrentStreak, type Streak } from './streaks';
 
 /** An immutable snapshot of every figure that is derived from sessions, as of `today`. */
-export interface HistorySummary {
+export interface HistoryFigures {
   today: string;
   todayReps: number;
   weekReps: number;
@@ -29,7 +29,7 @@ function listRewards(index: HistoryIndex, currentStreak: number): Reward[] {
   });
 }
 
-export function summarizeHistory(index: HistoryIndex, today: string): HistorySummary {
+export function summarizeHistory(index: HistoryIndex, today: string): HistoryFigures {
   const { metrics, lastActiveDate } = index;
   const currentStreak = getCurrentStreak(index.streakLengths, { lastActiveDate, today });
   const periodTotals = getPeriodTotals(index, today);

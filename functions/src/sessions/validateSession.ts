@@ -3,7 +3,7 @@ import { AggregateField, type Transaction } from 'firebase-admin/firestore';
 import {
   hasConsistentTiming,
   isPlausibleSession,
-  MAX_DAILY_REPS,
+  MAX_REPS_PER_UTC_DAY,
 } from '@/domain/sync/plausibility';
 import type { UploadedSession, Verdict } from '@/domain/sync/sessionUpload';
 
@@ -31,7 +31,7 @@ async function sumDayReps(transaction: Transaction, session: DatedSession): Prom
   return total.data().reps;
 }
 
-export async function judgeSession(
+export async function validateSession(
   transaction: Transaction,
   session: DatedSession,
 ): Promise<Verdict> {
@@ -44,5 +44,5 @@ export async function judgeSession(
     hasOverlap(transaction, session),
     sumDayReps(transaction, session),
   ]);
-  return isOverlapping || dayReps + session.reps > MAX_DAILY_REPS ? 'rejected' : 'synced';
+  return isOverlapping || dayReps + session.reps > MAX_REPS_PER_UTC_DAY ? 'rejected' : 'synced';
 }
