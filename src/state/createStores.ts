@@ -1,6 +1,7 @@
 import type { AppServices } from '@/services/appServices';
 import { createSessionRepository } from '@/services/sessions/sessionRepository';
 
+import { confirmKeepingLocalData } from './account/confirmKeepingLocalData';
 import { createAccountStores } from './account/createAccountStores';
 import { createCameraPermissionStore } from './cameraPermissionStore';
 import { createDialogStore } from './dialogStore';
@@ -29,6 +30,7 @@ export function createStores(services: AppServices) {
     sessionRepository,
     profileStore,
     onAccountDeleted: draftStore.getState().releaseDrafts,
+    confirmKeepingLocalData: () => confirmKeepingLocalData(dialogStore),
   });
   startReminderScheduling({ services, settingsStore, historyStore });
 

@@ -26,6 +26,7 @@ export function createAccountHarness(backend: Backend, storage = createMemorySto
       onReconnect: subscribeTo('reconnect'),
     },
   };
+  const answers = { keepsLocalData: true };
   const sessionRepository = createSessionRepository(storage);
   const profileStore = createProfileStore(services);
   const { accountStore, leaderboardQueries } = createAccountStores({
@@ -33,11 +34,13 @@ export function createAccountHarness(backend: Backend, storage = createMemorySto
     sessionRepository,
     profileStore,
     onAccountDeleted: () => {},
+    confirmKeepingLocalData: async () => answers.keepsLocalData,
   });
   const getProfile = () => profileStore.getState().profile;
   const listSessions = () => sessionRepository.listSessions(getProfile().id);
 
   return {
+    answers,
     storage,
     sessionRepository,
     leaderboardQueries,

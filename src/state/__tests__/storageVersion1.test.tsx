@@ -5,6 +5,7 @@ import { createDraftStorage } from '@/services/drafts/draftStorage';
 import { createCameraPermission } from '@/services/phone/camera/cameraPermission';
 import { loadPoseModel } from '@/services/phone/camera/poseModel';
 import { createSessionRepository } from '@/services/sessions/sessionRepository';
+import { createAccountIdStorage } from '@/services/sync/accountIds';
 import { createSyncCursor } from '@/services/sync/syncCursor';
 
 // What released versions stored. When one of these tests fails, fix the reader, not the fixture.
@@ -79,6 +80,10 @@ test('reads the account, and the guest profile after sign-out', () => {
   store.getState().clearAccount();
 
   expect(store.getState().profile).toMatchObject(fixture['profile/guest'].data);
+});
+
+test('reads the account id of an address', () => {
+  expect(createAccountIdStorage(storage).read('athlete@example.com')).toBe(ACCOUNT_ID);
 });
 
 test('reads the sync cursor', () => {

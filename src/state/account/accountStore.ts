@@ -5,7 +5,8 @@ import { GUEST_PROFILE_ID } from '@/domain/session';
 import { getErrorReason, type AccountBackend, type Backend } from '@/services/backend/backend';
 import type { DeviceServices } from '@/services/deviceServices';
 import type { SessionRepository } from '@/services/sessions/sessionRepository';
-import { releaseSessions, transferSessions } from '@/services/sync/sessionOwnership';
+import { createAccountIdStorage } from '@/services/sync/accountIds';
+import { releaseSessions } from '@/services/sync/sessionOwnership';
 import { createSyncCursor } from '@/services/sync/syncCursor';
 import { startSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 
@@ -38,17 +39,26 @@ export interface AccountDependencies {
   services: Pick<DeviceServices, 'storage' | 'clock' | 'systemEvents'> & { backend: Backend };
   sessionRepository: SessionRepository;
   profileStore: ProfileStore;
-  /** Releases the account's other data on this phone. Called before the guest becomes active. */
+  /** Releases the account's other data on this phone. */
   onAccountDeleted(accountId: string, options: { keepsLocalData: boolean }): void;
+  /** Asks whether to keep the data of an account whose deletion this phone did not complete. */
+  confirmKeepingLocalData(): Promise<boolean>;
 }
 
 export function createAccountStore(
-  { services, sessionRepository, profileStore, onAccountDeleted }: AccountDependencies,
+  {
+    services,
+    sessionRepository,
+    profileStore,
+    onAccountDeleted,
+    confirmKeepingLocalData,
+  }: AccountDependencies,
   leaderboardQueries: LeaderboardQueries,
 ) {
   const { backend, storage, systemEvents } = services;
   const { setAccount, clearAccount, setGuestAnonymous } = profileStore.getState();
   const getProfile = () => profileStore.getState().profile;
+  const accountIds = createAccountIdStorage(storage);
   let syncEngine: SyncEngine | undefined;
 
   function updateStatusFromError(error: unknown): void {
@@ -104,21 +114,26 @@ export function createAccountStore(
     });
   }
 
+  function releaseAccountData(accountId: string, options: { keepsLocalData: boolean }): void {
+    releaseSessions(sessionRepository, accountId, options);
+    onAccountDeleted(accountId, options);
+    createSyncCursor(storage, accountId).remove();
+    leaderboardQueries.clearBoards(accountId);
+  }
+
   async function signIn(email: string, code: string): Promise<void> {
-    const previous = profileStore.getState();
     const profile = await backend.signIn({
       email,
       code,
-      isAnonymous: previous.profile.isAnonymous,
+      isAnonymous: getProfile().isAnonymous,
     });
     syncEngine?.stop();
-    if (previous.email === email && previous.profile.id !== profile.id) {
-      // The address's earlier account was deleted. Sessions that never reached it are carried over.
-      const pendingSessions = sessionRepository
-        .listSessions(previous.profile.id)
-        .filter((session) => session.syncState === 'pending');
-      transferSessions(sessionRepository, pendingSessions, profile.id);
+    const previousAccountId = accountIds.read(email);
+    if (previousAccountId !== undefined && previousAccountId !== profile.id) {
+      // An address gets a new id only after its account was deleted, which this phone missed.
+      releaseAccountData(previousAccountId, { keepsLocalData: await confirmKeepingLocalData() });
     }
+    accountIds.write(email, profile.id);
     setAccount({ profile, email });
     startSync();
   }
@@ -141,6 +156,7 @@ export function createAccountStore(
 
   async function deleteAccount(options: { keepsLocalData: boolean }): Promise<void> {
     const accountId = getProfile().id;
+    const { email } = profileStore.getState();
     try {
       await backend.getAccountBackend(accountId).deleteAccount();
     } catch (error) {
@@ -150,9 +166,8 @@ export function createAccountStore(
       if (!isAlreadyDeleted) throw error;
     }
     syncEngine?.stop();
-    releaseSessions(sessionRepository, accountId, options);
-    onAccountDeleted(accountId, options);
-    createSyncCursor(storage, accountId).remove();
+    releaseAccountData(accountId, options);
+    if (email) accountIds.remove(email);
     await signOut();
   }
 
