@@ -27,7 +27,7 @@ interface SampleHistoryOptions {
   profileId: string;
   /** Every session ends before this time. */
   nowMs: number;
-  /** The same seed gives the same session ids. */
+  /** The same options give the same sessions. */
   seed: number;
 }
 

@@ -16,14 +16,20 @@ import { createRecordAt } from '../support/historyRecords';
 
 const EARLIER_TIME = '2025-06-03T12:00:00Z';
 
-test('a guest is invited to sign in and makes no request', async ({ app, page, baseURL }) => {
+test('a guest is invited to sign in', async ({ app }) => {
+  await app.open({ path: '/leaderboard' });
+
+  await expect(app.getText('See where you rank')).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('a guest makes no request', async ({ app, page, baseURL }) => {
   const requestOrigins = new Set<string>();
   page.on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
 
   await app.open({ path: '/leaderboard' });
 
   await expect(app.getText('See where you rank')).toBeVisible();
-  await app.expectAccessible();
   expect([...requestOrigins]).toEqual([baseURL]);
 });
 
@@ -42,7 +48,7 @@ test('a network failure keeps the typed address for a retry', async ({ app, page
   await expect(app.getText(`We sent a code to ${email}`)).toBeVisible();
 });
 
-test('after a wrong code, a new one can be sent once the cooldown ends', async ({ app, page }) => {
+test('a wrong code shows an error under the field', async ({ app, page }) => {
   const email = createEmail();
   await app.open();
   await openSignIn(app);
@@ -53,6 +59,14 @@ test('after a wrong code, a new one can be sent once the cooldown ends', async (
   await page.getByLabel('6-digit code').fill(wrongCode);
   await expect(page.getByRole('alert')).toContainText('That code isn’t right');
   await app.expectAccessible();
+});
+
+test('a new code can be sent once the cooldown ends', async ({ app }) => {
+  const email = createEmail();
+  await app.open();
+  await openSignIn(app);
+  await submitEmail(app, email);
+  await expect(app.getText(/^Send a new code in/)).toBeVisible();
 
   await clearSendLimits();
   await app.updateDevSettings({ clockOffsetMs: 60_000 });

@@ -102,3 +102,17 @@ test('knee push-ups are offered, counted and labelled', async ({ app, page }) =>
   await app.openTab('Stats');
   await expect(page.getByTestId('session-row')).toContainText('Knee');
 });
+
+test('knee push-ups stay on offer after a hands-free finish with no reps', async ({ app }) => {
+  await app.open();
+  await startFreeWorkout(app);
+  await playMovements(app, [
+    performReps(2, { stance: 'knees' }),
+    holdPose(7000, { stance: 'standing' }),
+  ]);
+  await expect(app.getText('No reps counted')).toBeVisible();
+
+  await app.tapButton('Count knee push-ups');
+
+  await expect(app.getText('Knee push-ups')).toBeVisible();
+});

@@ -51,14 +51,22 @@ test('the goal ring fills with today’s reps until the goal is reached', async 
   await expect(ring.locator('[stroke-dasharray]')).toHaveCSS('stroke-dashoffset', '0px');
 });
 
-test('Home shows the week, the latest reward and progress to the next', async ({ app }) => {
+test('Home shows each day of this week', async ({ app }) => {
   await openWithHistory(app, '/', [
-    createRecordAt('2025-06-01T12:00', { mode: 'challenge', reps: 32 }),
+    createRecordAt('2025-06-01T12:00'),
     createRecordAt('2025-06-03T12:00', { reps: 70 }),
   ]);
 
   await app.expectMetric('Tuesday', '70 reps');
   await app.expectMetric('Sunday', '0 reps');
+});
+
+test('Home shows the latest reward and progress to the next', async ({ app }) => {
+  await openWithHistory(app, '/', [
+    createRecordAt('2025-06-01T12:00', { mode: 'challenge', reps: 32 }),
+    createRecordAt('2025-06-03T12:00', { reps: 70 }),
+  ]);
+
   await app.expectMetric('Latest reward', '100 reps, 100 push-ups in total');
   await app.expectMetric('Next reward', '40 in a minute, 32 / 40');
   await app.expectAccessible();

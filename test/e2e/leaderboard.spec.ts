@@ -62,21 +62,25 @@ test('acceptance 11: Anonymous shows the label instead of the nickname', async (
   await expect.poll(fetchViewerBoard).not.toContain(nickname);
 });
 
-test('a restart with the server unreachable shows the cached board and its time', async ({
-  app,
-  page,
-  baseURL,
-}) => {
-  await page.route(
-    (url) => url.origin !== baseURL,
-    (route) => route.abort(),
-  );
+test.describe('after a restart with the server unreachable', () => {
+  test.beforeEach(async ({ page, baseURL }) => {
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => route.abort(),
+    );
+  });
 
-  await app.restart('/leaderboard?board=challenge');
+  test('a cached board shows with its time', async ({ app }) => {
+    await app.restart('/leaderboard?board=challenge');
 
-  await expect(app.getText(/^Offline, updated .*\d:\d\d [AP]M$/)).toBeVisible();
-  await expect(getPinnedRow(app)).toHaveAccessibleName(/, 20 reps/);
-  await app.expectAccessible();
-  await getBoardTab(app, 'All-time').click();
-  await expect(app.getText('Can’t load this board')).toBeVisible();
+    await expect(app.getText(/^Offline, updated .*\d:\d\d [AP]M$/)).toBeVisible();
+    await expect(getPinnedRow(app)).toHaveAccessibleName(/, 20 reps/);
+    await app.expectAccessible();
+  });
+
+  test('an uncached board shows an error', async ({ app }) => {
+    await app.restart('/leaderboard?board=all');
+
+    await expect(app.getText('Can’t load this board')).toBeVisible();
+  });
 });

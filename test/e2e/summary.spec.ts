@@ -6,6 +6,7 @@ import {
   startFreeWorkout,
 } from './support/workout';
 import { performReps } from '../../dev/athlete/movements';
+import { createRecordAt } from '../support/historyRecords';
 
 test('Summary shows the reps, the duration and the average', async ({ app }) => {
   await app.open();
@@ -81,4 +82,29 @@ test('a session in Stats opens its form report', async ({ app, page }) => {
   await app.expectMetric('Rep 2', '1.6 s, 80°');
   await app.expectMetric('Hips low', '1');
   await app.expectAccessible();
+});
+
+test('a double tap on End does not reach Save', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await startFreeWorkout(app);
+  await playMovements(app, [performReps(2)]);
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await app.tapButton('End');
+  await page.getByRole('button', { name: 'Save', exact: true }).click({ force: true });
+
+  expect(
+    await page.evaluate(() => window.upcountDev.app.sessionRepository.listSessions('local')),
+  ).toEqual([]);
+});
+
+test('a link to another profile’s session opens Stats instead', async ({ app }) => {
+  const record = createRecordAt('2025-06-03T12:00:00Z', { profileId: 'another-account' });
+  await app.open();
+  await app.seedSessions([record]);
+
+  await app.restart(`/session/${record.session.id}`);
+
+  await expect(app.getText('No sessions yet')).toBeVisible();
 });

@@ -74,6 +74,9 @@ async function estimatePoses(options: CaptureOptions): Promise<void> {
 
   while (!signal.aborted) {
     await frameSource.drawNextFrame(context);
+    if (devSettings.getState().cameraPermission !== 'granted') {
+      throw new DOMException('cameraPermission is not granted', 'NotAllowedError');
+    }
     const timestampMs = performance.now();
     const imageSize = { width: context.canvas.width, height: context.canvas.height };
     const image = context.getImageData(0, 0, imageSize.width, imageSize.height);

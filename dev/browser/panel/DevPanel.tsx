@@ -35,12 +35,16 @@ function DevPanel({ app }: { app: AppContextValue }) {
 }
 
 function loadSampleHistory({ services, stores, sessionRepository }: AppContextValue): void {
+  if (stores.history.getState().sessions.length >= SAMPLE_SESSION_COUNT) {
+    alert('This profile already has a full history.');
+    return;
+  }
   sessionRepository.saveRecords(
     createSampleHistory({
       sessionCount: SAMPLE_SESSION_COUNT,
       profileId: stores.profile.getState().profile.id,
       nowMs: services.clock.getWallTimeMs(),
-      seed: 1,
+      seed: Date.now(),
     }),
   );
 }

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '@/domain/format';
-import { addWordBreaks, describeRow, formatGap, formatRank } from '@/domain/leaderboard/labels';
+import { describeRow, formatGap, formatRank } from '@/domain/leaderboard/labels';
 import type { Board, Leaderboard } from '@/domain/leaderboard/leaderboard';
 import { useDisplayName } from '@/state/account/useDisplayName';
 import { fixedColors, gradients, radii, shadows, spacing } from '@/theme/tokens';
@@ -34,8 +34,8 @@ export function PinnedRow({ board, leaderboard: { rows, ownRow } }: PinnedRowPro
         </ThemedText>
       </View>
       <View style={styles.text}>
-        <ThemedText variant="label" color="white" maxFontSizeMultiplier={1.4}>
-          {addWordBreaks(displayName)}
+        <ThemedText numberOfLines={1} variant="label" color="white" maxFontSizeMultiplier={1.4}>
+          {displayName}
         </ThemedText>
         <ThemedText variant="caption" color="white" maxFontSizeMultiplier={1.4}>
           {caption}

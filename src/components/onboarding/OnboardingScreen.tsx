@@ -42,7 +42,8 @@ export function OnboardingScreen() {
   const styles = useStyles();
   const completeOnboarding = useCompleteOnboarding();
   // Each card is an entry in the stack, so the platform's back gesture returns to the previous one.
-  const cardIndex = Number(useLocalSearchParams().card ?? 0);
+  const requestedIndex = Number(useLocalSearchParams().card);
+  const cardIndex = requestedIndex in CARDS ? requestedIndex : 0;
   const [isAnonymous, setIsAnonymous] = useState(false);
   const { Illustration, title, message } = CARDS[cardIndex] ?? CARDS[0];
   const isLastCard = cardIndex === CARDS.length - 1;

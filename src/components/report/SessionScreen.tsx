@@ -19,9 +19,14 @@ import { PageHeader } from '../ui/PageHeader';
 export function SessionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { sessionRepository } = useAppContext();
+  const profileId = useAppStore('profile', (state) => state.profile.id);
   // Read once, so that the figures stay on screen while it closes after a delete.
   const [session] = useState(() => sessionRepository.getSession(id));
-  return session ? <SavedSession session={session} /> : <Redirect href="/stats" />;
+  return session?.profileId === profileId ? (
+    <SavedSession session={session} />
+  ) : (
+    <Redirect href="/stats" />
+  );
 }
 
 function SavedSession({ session }: { session: Session }) {
@@ -47,7 +52,7 @@ function SavedSession({ session }: { session: Session }) {
           icon={FileQuestionMark}
           tone="neutral"
           title="No form report"
-          message="This set’s rep-by-rep record couldn’t be read. Its reps still count."
+          message="This session’s rep-by-rep record couldn’t be read. Its reps still count."
         />
       )}
     </ScrollPage>

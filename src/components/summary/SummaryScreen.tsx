@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SessionRecord } from '@/domain/session';
@@ -17,6 +17,9 @@ import { navigateHome } from '../ui/navigation';
 import { ScrollPage } from '../ui/Page';
 import { PageHeader } from '../ui/PageHeader';
 
+/** Save lies where End was, so the second half of a double tap must not reach it. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export function SummaryScreen() {
   const { id } = useLocalSearchParams();
   const drafts = useDrafts();
@@ -30,6 +33,12 @@ function Summary({ draft }: { draft: SessionRecord }) {
   const saveDraft = useAppStore('drafts', (state) => state.saveDraft);
   const discardDraft = useDiscardDraft();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function handleSave() {
     try {
@@ -56,7 +65,7 @@ function Summary({ draft }: { draft: SessionRecord }) {
           message="Free up some storage on your phone, then tap Save again."
         />
       )}
-      <View style={styles.actions}>
+      <View style={[styles.actions, !acceptsTaps && styles.inert]}>
         <Button label="Discard" variant="secondary" size="large" onPress={handleDiscard} />
         <Button label="Save" size="large" style={styles.saveButton} onPress={handleSave} />
       </View>
@@ -75,5 +84,6 @@ function Summary({ draft }: { draft: SessionRecord }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
+  inert: { pointerEvents: 'none' },
   saveButton: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
 
 import { formatCount } from '@/domain/format';
+import type { WorkoutMode } from '@/domain/session';
 import type { CameraFailure } from '@/services/poseCamera';
 import { useAppStore } from '@/state/appContext';
 
@@ -34,10 +35,11 @@ const FAILURE_MESSAGES: Record<CameraFailure, { title: string; message: string }
 
 interface CameraErrorPageProps {
   failure: CameraFailure;
-  keptRepCount: number;
+  mode: WorkoutMode;
+  repCount: number;
 }
 
-export function CameraErrorPage({ failure, keptRepCount }: CameraErrorPageProps) {
+export function CameraErrorPage({ failure, mode, repCount }: CameraErrorPageProps) {
   const refreshPermission = useAppStore('cameraPermission', (state) => state.refreshPermission);
   useEffect(() => {
     refreshPermission();
@@ -49,11 +51,14 @@ export function CameraErrorPage({ failure, keptRepCount }: CameraErrorPageProps)
         illustration={<IconTile icon={CameraOff} tone="danger" size={72} />}
         {...FAILURE_MESSAGES[failure]}
       >
-        {keptRepCount > 0 && (
+        {repCount > 0 && mode === 'challenge' && (
+          <Chip tone="warning" label="The challenge wasn’t saved." />
+        )}
+        {repCount > 0 && mode === 'free' && (
           <Chip
             icon={Check}
             tone="primary"
-            label={`${formatCount(keptRepCount, 'rep')} kept. Save from Home.`}
+            label={`${formatCount(repCount, 'rep')} kept. Save from Home.`}
           />
         )}
       </MessagePanel>

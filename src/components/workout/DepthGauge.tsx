@@ -26,7 +26,7 @@ export function DepthGauge({ depthFraction }: { depthFraction: SharedValue<numbe
 const styles = StyleSheet.create({
   gauge: {
     position: 'absolute',
-    top: '30%',
+    top: '34%',
     right: spacing.xxs,
     gap: spacing.xxs,
     padding: spacing.xxs,

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -24,6 +24,9 @@ export function TrackedPreview({ store }: { store: WorkoutStore }) {
   const [previewSize, setPreviewSize] = useState({ width: 0, height: 0 });
   const skeleton = useSharedValue(EMPTY_SKELETON);
   const depthFraction = useSharedValue(0);
+
+  // The last pose does not describe the picture after a pause or a change of camera.
+  useEffect(() => skeleton.set(EMPTY_SKELETON), [skeleton, isForeground, facing]);
 
   const handlePose = useCallback(
     ({ frame, overlayFrame }: PoseEstimate) => {

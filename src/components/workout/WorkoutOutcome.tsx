@@ -20,22 +20,28 @@ import { ScrollPage } from '../ui/Page';
 const NO_ATTEMPT_MESSAGE =
   'Upcount didn’t see a push-up. Put the phone on the floor about 2 m away, side-on, and wait for “Ready”.';
 
+const UNFINISHED_CHALLENGE_TEXTS = {
+  voided: {
+    title: 'Challenge voided',
+    message: 'It was interrupted, so it wasn’t saved. Keep Upcount open for the whole minute.',
+  },
+  stopped: {
+    title: 'Challenge stopped',
+    message: 'It didn’t run the whole minute, so it wasn’t saved.',
+  },
+};
+
 /** What follows a workout: its Summary, or the reason that there is none. */
 export function WorkoutOutcome({ store, onRetry }: { store: WorkoutStore; onRetry: () => void }) {
   const { view, cameraFailure, draftId } = useStore(store);
 
   if (view.phase === 'camera-lost' && cameraFailure) {
-    return <CameraErrorPage failure={cameraFailure} keptRepCount={draftId ? view.repCount : 0} />;
+    return <CameraErrorPage failure={cameraFailure} mode={view.mode} repCount={view.repCount} />;
   }
   if (draftId) return <Redirect href={{ pathname: '/summary/[id]', params: { id: draftId } }} />;
-  if (view.phase === 'voided') {
+  if (view.phase === 'voided' || view.phase === 'stopped') {
     return (
-      <RetryPage
-        icon={TimerOff}
-        title="Challenge voided"
-        message="It was interrupted, so it wasn’t saved. Keep Upcount open for the whole minute."
-        onRetry={onRetry}
-      />
+      <RetryPage icon={TimerOff} {...UNFINISHED_CHALLENGE_TEXTS[view.phase]} onRetry={onRetry} />
     );
   }
   return (

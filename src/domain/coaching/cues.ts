@@ -52,6 +52,7 @@ function selectPhaseCue({
     case 'camera-lost':
       return createAnnouncement('The camera stopped', 'warning');
     case 'setup':
+    case 'stopped':
     case 'voided':
       return null;
   }

@@ -29,7 +29,7 @@ export function reduceWorkout(state: WorkoutState, action: WorkoutAction): Worko
     case 'camera-lost':
       return { ...state, phase: 'camera-lost' };
     case 'end':
-      return { ...state, phase: state.mode === 'free' ? 'finished' : 'voided' };
+      return { ...state, phase: state.mode === 'free' ? 'finished' : 'stopped' };
   }
 }
 
@@ -67,7 +67,8 @@ function recordEvent(state: WorkoutState, event: CounterEvent): WorkoutState {
     const attempt = { tMs: toSessionTime(state, event.tMs), reason: event.reason };
     return { ...state, refusedAttempts: [...state.refusedAttempts, attempt] };
   }
-  if (event.tDownMs < state.activeSinceMs) return state;
+  // A free workout counts the rep that is open at "Ready". A challenge allows no head start.
+  if (state.mode === 'challenge' && event.tDownMs < state.activeSinceMs) return state;
   const rep = {
     side: event.side,
     tStartMs: toSessionTime(state, event.tStartMs),
@@ -76,7 +77,7 @@ function recordEvent(state: WorkoutState, event: CounterEvent): WorkoutState {
     minElbowAngle: event.minElbowAngle,
     bodyLineDeviation: event.bodyLineDeviation,
   };
-  return { ...state, reps: [...state.reps, rep] };
+  return { ...state, reps: [...state.reps, rep], lastRepMs: event.tUpMs };
 }
 
 function handleTick(previousState: WorkoutState, timeMs: number): WorkoutState {

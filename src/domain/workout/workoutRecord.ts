@@ -21,7 +21,7 @@ export function createSessionRecord(
 
   const durationMs = mode === 'challenge' ? CHALLENGE_DURATION_MS : lastRep.tUpMs;
   const elapsedMs =
-    mode === 'challenge' ? durationMs : Math.max(durationMs, state.nowMs - start.workoutTimeMs);
+    mode === 'challenge' ? durationMs : Math.max(durationMs, state.lastRepMs - start.workoutTimeMs);
   return {
     session: {
       id: start.sessionId,

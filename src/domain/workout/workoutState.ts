@@ -3,7 +3,9 @@ import { createSetupState, type SetupState } from '../counting/setup';
 import type { BodySide } from '../pose';
 import type { PushUpVariant, RefusedAttempt, RepEvent, WorkoutMode } from '../session';
 
-export type WorkoutPhase = 'setup' | 'countdown' | 'active' | 'finished' | 'voided' | 'camera-lost';
+/** A challenge is `stopped` by the athlete and `voided` by going to the background. */
+export type WorkoutPhase =
+  'setup' | 'countdown' | 'active' | 'finished' | 'stopped' | 'voided' | 'camera-lost';
 
 export interface CountedRep extends Omit<RepEvent, 'sessionId' | 'index'> {
   side: BodySide;
@@ -19,6 +21,7 @@ export interface WorkoutState {
   lastFrameMs: number | null;
   /** When counting started or resumed. During the countdown, when it will start. */
   activeSinceMs: number;
+  lastRepMs: number;
   /** Active time before the latest pause. */
   priorActiveMs: number;
   /** When the athlete of a free workout stood up or was lost. */
@@ -39,6 +42,7 @@ export function createWorkoutState(mode: WorkoutMode, variant: PushUpVariant): W
     nowMs: 0,
     lastFrameMs: null,
     activeSinceMs: 0,
+    lastRepMs: 0,
     priorActiveMs: 0,
     awaySinceMs: null,
     hasSeenKneePlank: false,

@@ -47,7 +47,7 @@ export function createWorkoutView(
   const isActive = phase === 'active';
   const sessionTimeMs = phase === 'setup' ? 0 : toSessionTime(state, nowMs);
   const finishCountdownMs = getFinishCountdownMs(state);
-  const refusal = isActive ? getRefusalSinceLastRep(state) : null;
+  const refusal = phase === 'setup' ? null : getRefusalSinceLastRep(state);
   const isOnKnees = phase === 'setup' ? state.hasSeenKneePlank : refusal?.reason === 'knees-down';
   return {
     mode,

@@ -99,6 +99,7 @@ it('takes a guest from onboarding to a counted, spoken and saved set', async () 
   await pressButton('Free workout');
   performSet(2);
   await pressButton('End');
+  act(() => jest.advanceTimersByTime(1000));
   await pressButton('Save');
 
   expect(Speech.speak).toHaveBeenCalledWith('2', expect.anything());

@@ -68,7 +68,7 @@ test('standing up does not end it', () => {
 
 test.each([
   { action: 'handleBackground', expectedPhase: 'voided' },
-  { action: 'endWorkout', expectedPhase: 'voided' },
+  { action: 'endWorkout', expectedPhase: 'stopped' },
   { action: 'handleCameraFailure', expectedPhase: 'camera-lost' },
 ])('$action before the timer runs out stores nothing', ({ action, expectedPhase }) => {
   const workout = startWorkout(CHALLENGE);
