@@ -13,10 +13,11 @@ export interface ClipResult {
   outcomes: Outcome[];
   /** The best plank status that the clip reaches, or else the hint that it shows longest. */
   setupStatus: SetupStatus;
+  /** Reps that end before the first `ready`, which a workout would not count. */
+  earlyRepCount: number;
 }
 
-function summarizeSetup(frames: readonly PoseFrame[]): SetupStatus {
-  const statuses = replaySetup(frames).map((state) => state.status);
+function summarizeSetup(statuses: readonly SetupStatus[]): SetupStatus {
   const countFrames = (expected: SetupStatus) =>
     statuses.filter((status) => status === expected).length;
   return (
@@ -28,8 +29,15 @@ function summarizeSetup(frames: readonly PoseFrame[]): SetupStatus {
 }
 
 export function evaluateClip(label: ClipLabel, frames: readonly PoseFrame[]): ClipResult {
-  const outcomes = scoreClip(label.attempts, collectCounterEvents(frames));
-  return { label, outcomes, setupStatus: summarizeSetup(frames) };
+  const events = collectCounterEvents(frames);
+  const statuses = replaySetup(frames).map((state) => state.status);
+  const readyMs = frames[statuses.indexOf('ready')]?.timestampMs ?? Infinity;
+  return {
+    label,
+    outcomes: scoreClip(label.attempts, events),
+    setupStatus: summarizeSetup(statuses),
+    earlyRepCount: events.filter((event) => event.type === 'rep' && event.tUpMs <= readyMs).length,
+  };
 }
 
 export function countOutcomes(results: readonly ClipResult[], kind: Outcome['kind']): number {
@@ -52,9 +60,11 @@ function selectGroup(results: readonly ClipResult[], group: ClipLabel['group']):
 
 /** Prints each outcome that differs from its label, and the setup statuses by group. */
 export function printDetails(results: readonly ClipResult[]): void {
-  for (const { label, outcomes, setupStatus } of results.toSorted((a, b) =>
-    a.label.file.localeCompare(b.label.file),
-  )) {
+  const sortedResults = results.toSorted((a, b) => a.label.file.localeCompare(b.label.file));
+  for (const { label, outcomes, setupStatus, earlyRepCount } of sortedResults) {
+    if (earlyRepCount > 0) {
+      console.log(`${label.file}: ${earlyRepCount} counted before "Ready" (setup ${setupStatus})`);
+    }
     for (const { kind, tMs, detail } of outcomes) {
       if (kind === 'found' || kind === 'right-reason') continue;
       console.log(
@@ -79,6 +89,7 @@ export function summarizeResults(results: readonly ClipResult[]): Record<string,
     'Diagonal found': formatShare(selectGroup(results, 'diagonal'), 'found', 'missed'),
     'False reps': countOutcomes(results, 'false-rep'),
     'Right reason': formatShare(results, 'right-reason', 'wrong-reason'),
-    'Stray refusals': countOutcomes(results, 'stray-refusal'),
+    'False refusals': countOutcomes(results, 'false-refusal'),
+    'Reps before Ready': results.reduce((sum, result) => sum + result.earlyRepCount, 0),
   };
 }

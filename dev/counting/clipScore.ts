@@ -13,8 +13,8 @@ const EXPECTED_REASONS: Partial<Record<AttemptLabel['verdict'], readonly Refusal
 };
 
 export interface Outcome {
-  /** `missed` and `false-rep` are errors. A `stray-refusal` corrects an athlete who made no fault. */
-  kind: 'found' | 'missed' | 'false-rep' | 'right-reason' | 'wrong-reason' | 'stray-refusal';
+  /** `missed` and `false-rep` are errors. A `false-refusal` corrects an athlete who made no fault. */
+  kind: 'found' | 'missed' | 'false-rep' | 'right-reason' | 'wrong-reason' | 'false-refusal';
   tMs: number;
   detail: string;
 }
@@ -64,7 +64,7 @@ function scoreAttempt(
   }
 
   if (attempt === undefined || (isGood && reps.length > 0)) {
-    for (const refusal of refusals) addOutcome('stray-refusal', refusal.tMs);
+    for (const refusal of refusals) addOutcome('false-refusal', refusal.tMs);
   }
   return outcomes;
 }

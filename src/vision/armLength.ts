@@ -3,7 +3,7 @@ import type { SideJoints } from '@/domain/pose';
 
 import { MIN_RELIABLE_CONFIDENCE } from './keypoints';
 
-/** A reach must last this many frames to count, so that a stray frame cannot lengthen the arm. */
+/** A reach must last this many frames to count, so that an outlier cannot lengthen the arm. */
 const REACH_FRAME_COUNT = 3;
 /** The estimate decays, to follow shoulders that sink between the shoulder blades during a set. */
 const DECAY_PER_SECOND = 0.05;

@@ -3,7 +3,7 @@ import type { Joint } from '@/domain/pose';
 
 import { MIN_RELIABLE_CONFIDENCE } from './keypoints';
 
-/** A median of five rejects two stray frames in a row, and delays a real movement by two frames. */
+/** A median of five rejects two outliers in a row, and delays a real movement by two frames. */
 const SAMPLE_COUNT = 5;
 
 /** The latest confident readings of a joint that is expected to stay still, oldest first. */

@@ -3,7 +3,7 @@ import type { Joint, JointName, PoseFrame, SideJoints } from '@/domain/pose';
 
 import type { CropRegion } from './cropRegion';
 
-const KEYPOINT_COUNT = 17;
+const OUTPUT_KEYPOINT_COUNT = 17;
 const MISSING_JOINT: Joint = { x: 0, y: 0, confidence: 0 };
 
 /** COCO indices. Each right joint follows its left counterpart. */
@@ -38,7 +38,7 @@ export function mapJoints(createJoint: (name: JointName) => Joint): SideJoints {
 /** Converts the model's (y, x, score) triples, relative to `cropRegion`, to image pixels. */
 export function decodeKeypoints(output: ArrayLike<number>, cropRegion: CropRegion): Joint[] {
   const keypoints: Joint[] = [];
-  for (let index = 0; index < KEYPOINT_COUNT; index++) {
+  for (let index = 0; index < OUTPUT_KEYPOINT_COUNT; index++) {
     const y = cropRegion.y + cropRegion.size * (output[3 * index] ?? NaN);
     const x = cropRegion.x + cropRegion.size * (output[3 * index + 1] ?? NaN);
     const confidence = Math.min(1, (output[3 * index + 2] ?? NaN) / FULL_CONFIDENCE_SCORE);

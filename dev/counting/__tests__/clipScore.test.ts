@@ -23,7 +23,7 @@ it.each([
     'a refusal beside a found rep',
     'good',
     [createRefusal('too-shallow'), createRep(3000)],
-    ['found', 'stray-refusal'],
+    ['found', 'false-refusal'],
   ],
 ])('scores %s', (_, verdict, events, expectedKinds) => {
   const outcomes = scoreClip([{ t: 2, verdict }], events);

@@ -29,6 +29,22 @@ describe('through the real model at 15 fps', () => {
     expect(listEvents(await estimateMovements(performAttempt(form)))).toEqual([expected]);
   });
 
+  it.each([
+    ['fast reps to 110°', performReps(3, { bottomAngle: 110, repDurationMs: 667 })],
+    ['knee reps with flat shins', performReps(1.5, { stance: 'knees', repDurationMs: 1000 })],
+    [
+      'hip dips with straight arms',
+      {
+        durationMs: 1500,
+        getPose: (elapsedMs) => ({ bodyLineDeviation: 40 * Math.sin(elapsedMs / 160) }),
+      },
+    ],
+  ])('%s do not count', async (_, movement) => {
+    const frames = await estimateMovements([holdPose(400, movement.getPose(0)), movement]);
+
+    expect(listEvents(frames)).not.toContain('rep');
+  });
+
   it('the on-knees form counts in the knee variant', async () => {
     expect(listEvents(await estimateMovements(performAttempt('on-knees')), 'knee')).toEqual([
       'rep',

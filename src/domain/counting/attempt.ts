@@ -48,7 +48,7 @@ export function startAttempt(posture: Posture, timestampMs: number): Attempt {
   };
 }
 
-/** Extends `range` only as far as two consecutive frames agree, which ignores one stray frame. */
+/** Extends `range` only as far as two consecutive frames agree, which ignores a single outlier. */
 function extendRange(range: Range, previous: number | null, current: number | null): Range {
   if (previous === null || current === null) return range;
   return {

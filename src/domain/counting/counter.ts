@@ -105,7 +105,7 @@ function stepPosture(previous: CounterState, measured: Posture, timestampMs: num
   if (elbowAngle < UP_ELBOW_ANGLE) return stepBelowTop(state, attempt, timestampMs);
   return {
     state: { ...state, position: 'up', motion: MOTION_AT_TOP, attempt: newAttempt },
-    event: state.position === 'idle' ? null : judgeAttempt(attempt, timestampMs),
+    event: state.position === 'idle' ? null : evaluateAttempt(attempt, timestampMs),
   };
 }
 
@@ -132,8 +132,8 @@ function refuseAttempt(attempt: Attempt, reason: RefusalReason, tMs: number): Co
   return isPushUpMovement(attempt) ? { type: 'refused', tMs, reason } : null;
 }
 
-/** Judges an attempt that has returned to Up. */
-function judgeAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
+/** Evaluates an attempt that has returned to Up. */
+function evaluateAttempt(attempt: Attempt, tUpMs: number): CounterEvent | null {
   const { tStartMs, tDownMs, minElbowAngle } = attempt;
   if (minElbowAngle > MAX_ATTEMPT_ELBOW_ANGLE || !isPushUpMovement(attempt)) return null;
 

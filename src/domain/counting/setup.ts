@@ -26,7 +26,7 @@ const REQUIRED_JOINTS: Record<PushUpVariant, readonly JointName[]> = {
 type SetupHint = 'step-back' | 'turn-sideways' | 'get-into-plank';
 type Observation = SetupHint | 'plank' | 'knee-plank';
 
-/** `holding` is a plank that has lasted less than a second. */
+/** `holding` is a plank whose one-second hold is not complete. */
 export type SetupStatus = SetupHint | 'holding' | 'ready';
 
 export interface SetupState {
@@ -64,31 +64,39 @@ function isSideOn(frame: PoseFrame, side: BodySide): boolean {
   return measureLength(left.shoulder, right.shoulder) <= MAX_SHOULDER_SPREAD * torsoLength;
 }
 
-function isPlank(posture: Posture | null): boolean {
+function hasStraightArms(posture: Posture | null): boolean {
+  return (
+    posture !== null && isArmSupporting(posture) && posture.elbowAngle >= MIN_PLANK_ELBOW_ANGLE
+  );
+}
+
+function hasStraightLevelBody(posture: Posture | null): boolean {
   return (
     posture !== null &&
     posture.isLevel &&
-    isArmSupporting(posture) &&
-    posture.elbowAngle >= MIN_PLANK_ELBOW_ANGLE &&
     posture.hipSag !== null &&
     roundMeasurement(Math.abs(posture.hipSag)) <= MAX_BODY_LINE_DEVIATION
   );
 }
 
-function observeFrame(frame: PoseFrame, variant: PushUpVariant): Observation {
-  const posture = measurePosture(frame, variant);
+function observeFrame(state: SetupState, frame: PoseFrame, posture: Posture | null): Observation {
   if (posture === null) return 'step-back';
-  const joints = frame[posture.side];
-  if (!REQUIRED_JOINTS[variant].every((name) => isInsideFrame(joints[name]))) return 'step-back';
+  const isInView = REQUIRED_JOINTS[state.variant].every((name) =>
+    isInsideFrame(frame[posture.side][name]),
+  );
+  if (!isInView) return 'step-back';
   if (!isSideOn(frame, posture.side)) return 'turn-sideways';
-  if (posture.hasKneeFault) {
-    return isPlank(measurePosture(frame, 'knee')) ? 'knee-plank' : 'get-into-plank';
-  }
-  return isPlank(posture) ? 'plank' : 'get-into-plank';
+
+  // A push-up is a moving plank: straight arms start a plank, and bent arms continue the current one.
+  const startedPlank = posture.hasKneeFault ? 'knee-plank' : 'plank';
+  const plank = hasStraightArms(posture) ? startedPlank : state.observation;
+  if (plank === 'plank' && hasStraightLevelBody(posture)) return plank;
+  if (plank === 'knee-plank' && hasStraightLevelBody(measurePosture(frame, 'knee'))) return plank;
+  return 'get-into-plank';
 }
 
-function getStatus(observation: Observation, durationMs: number): SetupStatus {
-  if (observation === 'plank') return durationMs >= READY_HOLD_MS ? 'ready' : 'holding';
+function getStatus(observation: Observation, isHoldComplete: boolean): SetupStatus {
+  if (observation === 'plank') return isHoldComplete ? 'ready' : 'holding';
   return observation === 'knee-plank' ? 'get-into-plank' : observation;
 }
 
@@ -97,7 +105,8 @@ export function stepSetup(state: SetupState, frame: PoseFrame): SetupState {
   const { timestampMs } = frame;
   if (!Number.isFinite(timestampMs) || timestampMs <= state.lastObservedMs) return state;
 
-  const observation = observeFrame(frame, state.variant);
+  const posture = measurePosture(frame, state.variant);
+  const observation = observeFrame(state, frame, posture);
   const gapMs = timestampMs - state.lastObservedMs;
   const hasChanged = observation !== state.observation;
   // A plank is accepted at once, so that its hold is timed from its first frame.
@@ -106,10 +115,14 @@ export function stepSetup(state: SetupState, frame: PoseFrame): SetupState {
   const firstObservedMs =
     hasChanged || gapMs > TRACKING_TIMEOUT_MS ? timestampMs : state.firstObservedMs;
   const durationMs = roundMeasurement(timestampMs - firstObservedMs);
+  // Someone lying on the floor is level and straight too, so a hold completes on straight arms.
+  const wasHoldComplete = state.status === 'ready' || state.isKneePlank;
+  const isHoldComplete =
+    durationMs >= READY_HOLD_MS && (wasHoldComplete || hasStraightArms(posture));
   return {
     variant: state.variant,
-    status: getStatus(observation, durationMs),
-    isKneePlank: observation === 'knee-plank' && durationMs >= READY_HOLD_MS,
+    status: getStatus(observation, isHoldComplete),
+    isKneePlank: observation === 'knee-plank' && isHoldComplete,
     observation,
     firstObservedMs,
     lastObservedMs: timestampMs,

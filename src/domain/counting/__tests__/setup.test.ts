@@ -1,6 +1,6 @@
 import { createPoseFrame } from '../../../../dev/athlete/athletePose';
-import { createPoseFrames, holdPose } from '../../../../dev/athlete/movements';
-import { replaySetup } from '../../../../dev/counting/replayFrames';
+import { createPoseFrames, holdPose, performReps } from '../../../../dev/athlete/movements';
+import { collectCounterEvents, replaySetup } from '../../../../dev/counting/replayFrames';
 import { hideJoints, updateJoints } from '../../../../test/support/countingHarness';
 
 function getFinalState(frames, variant?) {
@@ -50,16 +50,35 @@ it.each([
   expect(getFinalState(frames).status).toBe(expected);
 });
 
-it('keeps timing the hold through a few stray frames', () => {
+it('keeps timing the hold through a few outliers', () => {
   const frames = createPoseFrames([holdPose(600), holdPose(100, { confidence: 0 }), holdPose(400)]);
 
   expect(getFinalState(frames).status).toBe('ready');
 });
 
+it('is ready before the first rep ends when the athlete starts at once', () => {
+  const frames = createPoseFrames([performReps(2, { repDurationMs: 1300 })]);
+  const readyIndex = replaySetup(frames).findIndex((state) => state.status === 'ready');
+
+  expect(frames[readyIndex].timestampMs).toBeLessThan(collectCounterEvents(frames)[0].tUpMs);
+});
+
+it('is not ready while the athlete lies on the floor after a brief plank', () => {
+  const frames = createPoseFrames([holdPose(300), holdPose(3000, { elbowAngle: 50 })]);
+
+  expect(getFinalState(frames).status).toBe('holding');
+});
+
+it('reports a plank on the knees when the athlete starts knee reps at once', () => {
+  const frames = createPoseFrames([performReps(1.5, { stance: 'knees', repDurationMs: 1300 })]);
+
+  expect(getFinalState(frames).isKneePlank).toBe(true);
+});
+
 it('restarts the hold after the athlete leaves the plank', () => {
   const frames = createPoseFrames([
     holdPose(900),
-    holdPose(400, { elbowAngle: 80 }),
+    holdPose(400, { bodyLineDeviation: -50 }),
     holdPose(900),
   ]);
 
