@@ -47,9 +47,9 @@ function handleFrame(previousState: WorkoutState, frame: PoseFrame): WorkoutStat
   // The counter also runs before the start, so that it is already Up when the first rep begins.
   const { state: counter, event } = stepCounter(state.counter, frame);
   const trackedState = { ...state, counter, lastFrameMs: timestampMs };
-  if (state.phase === 'setup') return handleSetupFrame(trackedState, frame);
-  if (state.phase !== 'active') return trackedState;
-  return trackAwayTime(event ? recordEvent(trackedState, event) : trackedState, frame);
+  const nextState = state.phase === 'setup' ? handleSetupFrame(trackedState, frame) : trackedState;
+  if (nextState.phase !== 'active') return nextState;
+  return trackAwayTime(event ? recordEvent(nextState, event) : nextState, frame);
 }
 
 function handleSetupFrame(state: WorkoutState, frame: PoseFrame): WorkoutState {
@@ -67,8 +67,20 @@ function recordEvent(state: WorkoutState, event: CounterEvent): WorkoutState {
     const attempt = { tMs: toSessionTime(state, event.tMs), reason: event.reason };
     return { ...state, refusedAttempts: [...state.refusedAttempts, attempt] };
   }
-  // A free workout counts the rep that is open at "Ready". A challenge allows no head start.
-  if (state.mode === 'challenge' && event.tDownMs < state.activeSinceMs) return state;
+  if (state.mode === 'challenge') {
+    return event.tDownMs < state.activeSinceMs ? state : recordRep(state, event);
+  }
+  // A rep that was open at "Ready" counts, and its whole duration is active time.
+  return recordRep(
+    { ...state, activeSinceMs: Math.min(state.activeSinceMs, event.tStartMs) },
+    event,
+  );
+}
+
+function recordRep(
+  state: WorkoutState,
+  event: Extract<CounterEvent, { type: 'rep' }>,
+): WorkoutState {
   const rep = {
     side: event.side,
     tStartMs: toSessionTime(state, event.tStartMs),

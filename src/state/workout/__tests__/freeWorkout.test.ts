@@ -74,6 +74,15 @@ describe('pause', () => {
     expect(workout.getDraft().session.durationMs).toBeCloseTo(6000, -3);
   });
 
+  test('a pause after the last rep is not part of the session', () => {
+    const workout = pauseAfterTwoReps();
+
+    workout.store.getState().endWorkout();
+
+    const { startedAt, endedAt, durationMs } = workout.getDraft().session;
+    expect(Date.parse(endedAt) - Date.parse(startedAt)).toBe(durationMs);
+  });
+
   test('a rep that was open at the pause is dropped', () => {
     const workout = startWorkout();
 
@@ -155,4 +164,21 @@ describe('knee push-ups', () => {
 
     expect(workout.getView().isKneeModeOffered).toBe(true);
   });
+});
+
+test('an athlete who starts without holding still loses no rep', () => {
+  const workout = createWorkoutHarness();
+
+  workout.playMovements(performReps(5, { repDurationMs: 1400 }));
+
+  expect(workout.getView().repCount).toBe(5);
+});
+
+test('a rep that was open at "Ready" keeps its whole duration', () => {
+  const workout = createWorkoutHarness();
+
+  workout.playMovements(performReps(1, { repDurationMs: 1400 }), holdPose(200));
+  workout.store.getState().endWorkout();
+
+  expect(workout.getDraft().session.durationMs).toBeGreaterThan(1000);
 });
