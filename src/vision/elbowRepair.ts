@@ -10,7 +10,8 @@ import type { Joint, SideJoints } from '@/domain/pose';
 /** MoveNet narrows the elbow's range. These readings are mapped to the two thresholds. */
 const MEASURED_DOWN_ANGLE = 95;
 const MEASURED_UP_ANGLE = 147;
-const RANGE_GAIN = (UP_ELBOW_ANGLE - DOWN_ELBOW_ANGLE) / (MEASURED_UP_ANGLE - MEASURED_DOWN_ANGLE);
+/** Degrees at zero confidence. The model puts an indistinct elbow nearer the shoulder–wrist line. */
+const MAX_UNCERTAINTY_BIAS = 12;
 
 /** A straight arm's reach varies this far below its longest, as the shoulder blade slides. */
 const MIN_STRAIGHT_REACH = 0.95;
@@ -23,8 +24,10 @@ const MAX_ANGLE_STEP = 35;
 /** An elbow folds no further than this. */
 const MIN_ELBOW_ANGLE = 30;
 
-function correctModelBias(measuredAngle: number): number {
-  const gain = measuredAngle > MEASURED_DOWN_ANGLE ? RANGE_GAIN : 1;
+function correctModelBias(measuredAngle: number, confidence: number): number {
+  const measuredUpAngle = MEASURED_UP_ANGLE + MAX_UNCERTAINTY_BIAS * (1 - confidence);
+  const rangeGain = (UP_ELBOW_ANGLE - DOWN_ELBOW_ANGLE) / (measuredUpAngle - MEASURED_DOWN_ANGLE);
+  const gain = measuredAngle > MEASURED_DOWN_ANGLE ? rangeGain : 1;
   return DOWN_ELBOW_ANGLE + gain * (measuredAngle - MEASURED_DOWN_ANGLE);
 }
 
@@ -36,7 +39,7 @@ export function estimateElbowAngle(
   { shoulder, elbow, wrist }: SideJoints,
   armLength: number,
 ): number {
-  const imageAngle = correctModelBias(getInteriorAngle(shoulder, elbow, wrist));
+  const imageAngle = correctModelBias(getInteriorAngle(shoulder, elbow, wrist), elbow.confidence);
   const reachRatio = getDistance(shoulder, wrist) / (MIN_STRAIGHT_REACH * armLength);
   const reachAngle = reachRatio < 1 ? 2 * Math.asin(reachRatio) * DEGREES_PER_RADIAN : 180;
   return Math.min(imageAngle, reachAngle);
