@@ -1,6 +1,7 @@
 /** Times the app's JavaScript for each frame. The frame benchmark runs it under `node --jitless`. */
 import { randomUUID } from 'node:crypto';
 
+import { computeMedian } from '@/domain/statistics';
 import { projectSkeleton } from '@/domain/workout/skeleton';
 import {
   getResizePlan,
@@ -16,7 +17,7 @@ import { createPoseEstimator } from '@/vision/poseEstimator';
 
 import { createModelOutput } from '../athlete/modelOutput';
 import { createPoseFrames, holdPose, type Movement, performReps } from '../athlete/movements';
-import { createMapStorage, getMedian } from '../bench/benchSupport';
+import { createMapStorage } from '../mapStorage';
 
 const IMAGE_SIZE = { width: 640, height: 480 };
 const FULL_IMAGE_REGION = getFullImageRegion(IMAGE_SIZE);
@@ -117,8 +118,8 @@ function runBenchmark(): void {
     }));
     if (!REPORTED_MINUTES.includes(minute)) continue;
 
-    const frameMs = getMedian(samples.map((sample) => sample.frameMs));
-    const resampleMs = getMedian(samples.map((sample) => sample.resampleMs));
+    const frameMs = computeMedian(samples.map((sample) => sample.frameMs));
+    const resampleMs = computeMedian(samples.map((sample) => sample.resampleMs));
     globalThis.gc?.();
     rows[`Minute ${minute}`] = {
       Reps: workout.getState().view.repCount,

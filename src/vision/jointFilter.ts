@@ -1,5 +1,6 @@
 import { TRACKING_TIMEOUT_MS } from '@/domain/counting/thresholds';
 import type { Joint } from '@/domain/pose';
+import { computeMedian } from '@/domain/statistics';
 
 import { MIN_RELIABLE_CONFIDENCE } from './keypoints';
 
@@ -8,10 +9,6 @@ const SAMPLE_COUNT = 5;
 
 /** The latest confident readings of a joint that is expected to stay still, oldest first. */
 export type JointSamples = readonly { joint: Joint; timestampMs: number }[];
-
-function getMedian(values: number[]): number {
-  return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
-}
 
 /** Returns the median of the samples, or the latest one while there are too few. */
 export function filterJoint(
@@ -27,7 +24,7 @@ export function filterJoint(
 
   const latest = samples.at(-1)?.joint ?? joint;
   if (samples.length < SAMPLE_COUNT) return { samples, joint: latest };
-  const x = getMedian(samples.map((sample) => sample.joint.x));
-  const y = getMedian(samples.map((sample) => sample.joint.y));
+  const x = computeMedian(samples.map((sample) => sample.joint.x));
+  const y = computeMedian(samples.map((sample) => sample.joint.y));
   return { samples, joint: { x, y, confidence: latest.confidence } };
 }

@@ -1,7 +1,8 @@
 import { FlatList, View } from 'react-native';
 
 import { formatSeconds } from '@/domain/format';
-import { computeMean, type FormReport } from '@/domain/report/formReport';
+import type { FormReport } from '@/domain/report/formReport';
+import { computeMean } from '@/domain/statistics';
 import { toDepthFraction } from '@/domain/workout/depth';
 import { radii, spacing } from '@/theme/tokens';
 import { createStyles } from '@/theme/useColors';

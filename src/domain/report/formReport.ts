@@ -51,7 +51,3 @@ function countSplits(repEvents: readonly RepEvent[]): number[] {
       repEvents.filter((rep) => Math.ceil(rep.tUpMs / SPLIT_DURATION_MS) === index + 1).length,
   );
 }
-
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}

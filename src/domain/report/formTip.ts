@@ -1,6 +1,7 @@
 import { REFUSAL_ADVICE } from '../coaching/refusalAdvice';
 import { formatCount, formatSeconds } from '../format';
-import { computeMean, type FormReport, type RefusalCount } from './formReport';
+import { computeMean } from '../statistics';
+import type { FormReport, RefusalCount } from './formReport';
 
 /** A trend compares the first and last few reps of a set that is at least twice this long. */
 const TREND_REP_COUNT = 3;

@@ -1,9 +1,5 @@
 import type { KeyValueStorage } from '@/lib/storage';
 
-export function getMedian(values: readonly number[]): number {
-  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? NaN;
-}
-
 export function createMapStorage(entries = new Map<string, string>()): KeyValueStorage {
   return {
     getString: (key) => entries.get(key),
