@@ -1,13 +1,13 @@
-import { firestore } from '../admin';
 import { createApiError, defineCallable, requireUid } from '../callable';
 import { getNicknameRef, profiles } from '../collections';
+import { runTransaction } from '../transactions';
 import { requireActiveProfile } from './activeProfile';
 
 export const claimNickname = defineCallable('claimNickname', ({ nickname }, request) => {
   const uid = requireUid(request);
   const nicknameRef = getNicknameRef(nickname);
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const profile = requireActiveProfile(await transaction.get(profiles.doc(uid)));
     const owner = (await transaction.get(nicknameRef)).data();
     if (owner && owner.uid !== uid) {

@@ -7,9 +7,10 @@ import {
   profiles,
   queryAthleteEntries,
 } from '../collections';
+import { runTransaction } from '../transactions';
 
 function markAccountAsDeleting(uid: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const profile = (await transaction.get(profiles.doc(uid))).data();
     if (!profile) return;
     // Freed in the same transaction, so that a repeat cannot delete another athlete's later claim.

@@ -1,7 +1,8 @@
 import { createAnonLabel, type Profile } from '@/domain/profile';
 
-import { auth, firestore, isUserNotFoundError } from '../admin';
+import { auth, isUserNotFoundError } from '../admin';
 import { profiles, type ProfileDocument } from '../collections';
+import { runTransaction } from '../transactions';
 import { eraseAccount } from './deleteAccount';
 
 async function getOrCreateUid(email: string): Promise<string> {
@@ -14,7 +15,7 @@ async function getOrCreateUid(email: string): Promise<string> {
 }
 
 function getOrCreateProfile(uid: string, isAnonymous: boolean): Promise<ProfileDocument> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const storedProfile = (await transaction.get(profiles.doc(uid))).data();
     if (storedProfile) return storedProfile;
     const profile = {

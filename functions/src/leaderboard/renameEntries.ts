@@ -2,15 +2,15 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { getDisplayName } from '@/domain/profile';
 
-import { firestore } from '../admin';
 import { profiles, queryAthleteEntries } from '../collections';
 import { MAX_INSTANCES } from '../settings';
+import { runTransaction } from '../transactions';
 
 /** Events can repeat or arrive out of order, so the name is read from the profile, not the event. */
 export const renameEntries = onDocumentUpdated(
   { document: 'profiles/{uid}', retry: true, maxInstances: MAX_INSTANCES },
   ({ params: { uid } }) =>
-    firestore.runTransaction(async (transaction) => {
+    runTransaction(async (transaction) => {
       const profile = (await transaction.get(profiles.doc(uid))).data();
       if (!profile || profile.isDeleting) return;
 

@@ -1,6 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { firestore } from '../admin';
 import { defineCallable, requireUid } from '../callable';
 import {
   getLastChangeRef,
@@ -10,6 +9,7 @@ import {
 } from '../collections';
 import { readSessionState } from './sessionState';
 import { readSessionEntries, writeEntry } from '../leaderboard/entries';
+import { runTransaction } from '../transactions';
 
 /** Returns the athlete's best challenge result apart from `session`, or 0. */
 async function readRemainingBest(transaction: Transaction, session: SessionDocument) {
@@ -41,7 +41,7 @@ async function removeFromBoards(
 export const deleteSession = defineCallable('deleteSession', async ({ sessionId }, request) => {
   const uid = requireUid(request);
 
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const { displayName, storedSession, changedAtMs } = await readSessionState(
       transaction,
       uid,

@@ -1,11 +1,11 @@
 import { getPeriodKey } from '@/domain/leaderboard/periods';
 
-import { firestore } from '../admin';
 import { createApiError, defineCallable, requireUid } from '../callable';
 import { getLastChangeRef, getSessions } from '../collections';
 import { readSessionState } from './sessionState';
 import { validateSession } from './validateSession';
 import { readSessionEntries, writeEntry } from '../leaderboard/entries';
+import { runTransaction } from '../transactions';
 
 /** Idempotent: a repeat returns the first verdict and changes nothing. */
 export const postSession = defineCallable('postSession', (upload, request) => {
@@ -16,7 +16,7 @@ export const postSession = defineCallable('postSession', (upload, request) => {
   const creditedAtMs = Math.min(Date.parse(upload.session.startedAt), Date.now());
   const session = { ...upload.session, dayKey: getPeriodKey('day', creditedAtMs) };
 
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const [{ displayName, storedSession, changedAtMs }, verdict, entries] = await Promise.all([
       readSessionState(transaction, uid, session.id),
       validateSession(transaction, session),

@@ -7,9 +7,9 @@ import {
   SEND_HISTORY_MS,
 } from '@/domain/account/signInCode';
 
-import { firestore } from '../admin';
 import { createApiError } from '../callable';
 import { sendHistories, signInCodes } from '../collections';
+import { runTransaction } from '../transactions';
 import { hashAddress, hashCaller } from './hashes';
 
 interface Send {
@@ -26,7 +26,7 @@ async function readSendHistory(transaction: Transaction, historyId: string, nowM
 
 /** Counts the send against its address and its caller. Throws if either is at a limit. */
 export function reserveSend({ email, callerNetwork, timeMs }: Send): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const address = await readSendHistory(transaction, hashAddress(email), timeMs);
     const caller = await readSendHistory(transaction, hashCaller(callerNetwork), timeMs);
 

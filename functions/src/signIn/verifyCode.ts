@@ -3,16 +3,17 @@ import { timingSafeEqual } from 'node:crypto';
 import { MAX_CODE_ATTEMPTS } from '@/domain/account/signInCode';
 
 import { getOrCreateAccount } from '../account/getOrCreateAccount';
-import { auth, firestore } from '../admin';
+import { auth } from '../admin';
 import { createApiError, defineCallable } from '../callable';
 import { signInCodes } from '../collections';
 import { codeSecret } from '../settings';
+import { runTransaction } from '../transactions';
 import { hashAddress, hashCode } from './hashes';
 
 /** Returns a failure instead of throwing it, which would roll back the failed attempt's count. */
 function consumeCode(email: string, code: string) {
   const codeRef = signInCodes.doc(hashAddress(email));
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const storedCode = (await transaction.get(codeRef)).data();
     if (!storedCode || storedCode.expiresAt.toMillis() <= Date.now()) return 'code-expired';
     if (storedCode.failedAttemptCount >= MAX_CODE_ATTEMPTS) return 'too-many-attempts';
